@@ -50,6 +50,7 @@ export const BRAND_COLORS = {
   gradientStart: '#1a66d9',
   gradientEnd: '#123a8c',
   lamp: '#fdd663',
+  lampDark: '#f5ab00',
   onGradient: '#ffffff',
 };
 

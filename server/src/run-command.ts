@@ -1,0 +1,17 @@
+/** Runs an entry point. A failure prints one line and exits with status 1. */
+export async function runCommand(command: () => Promise<void>): Promise<void> {
+  try {
+    await command();
+  } catch (error) {
+    console.error(getErrorMessage(error));
+    process.exit(1);
+  }
+}
+
+export function getErrorMessage(error: unknown): string {
+  // A failed connection to a host with several addresses has an empty message.
+  if (error instanceof AggregateError) {
+    return error.errors.map(getErrorMessage).join('; ');
+  }
+  return error instanceof Error ? error.message : String(error);
+}

@@ -1,0 +1,148 @@
+import type {DataClassTable} from '../types';
+
+export const FINANCIAL_CLASSES: DataClassTable = {
+  'Credit cards': {
+    label: 'Credit card numbers',
+    severity: 'critical',
+    action: 'Ask your card company for a new number.',
+    stepIds: ['replaceCard', 'reviewStatements'],
+  },
+  'Credit card CVV': {
+    label: 'Card security codes',
+    severity: 'critical',
+    action: 'Replace the card, so the code stops working.',
+    stepIds: ['replaceCard', 'reviewStatements'],
+  },
+  'Bank card numbers': {
+    label: 'Bank card numbers',
+    severity: 'critical',
+    action: 'Ask your bank for a new card.',
+    stepIds: ['replaceCard', 'reviewStatements'],
+  },
+  'Bank account numbers': {
+    label: 'Bank account numbers',
+    severity: 'critical',
+    action: 'Call your bank and turn on account alerts.',
+    stepIds: ['callBank', 'reviewStatements', 'freezeBankApplications'],
+  },
+  'Partial credit card data': {
+    label: 'Partial card numbers',
+    severity: 'medium',
+    action: "Look for charges you don't recognize.",
+    stepIds: ['reviewStatements'],
+  },
+  'Taxation records': {
+    label: 'Tax records',
+    severity: 'critical',
+    action: 'Get an IRS PIN so no one can file as you.',
+    stepIds: ['getIrsPin', 'freezeCredit'],
+  },
+  'Loan information': {
+    label: 'Loan details',
+    severity: 'high',
+    action: "Check your credit reports for loans you didn't take.",
+    stepIds: ['reviewCreditReports', 'refuseMoneyOffers'],
+  },
+  'Credit status information': {
+    label: 'Credit standing',
+    severity: 'medium',
+    action: 'Check your credit reports for new accounts.',
+    stepIds: ['reviewCreditReports'],
+  },
+  'Credit scores': {
+    label: 'Credit scores',
+    severity: 'medium',
+    action: 'Ignore surprise offers to repair your credit.',
+    stepIds: ['refuseMoneyOffers', 'reviewCreditReports'],
+  },
+  'Account balances': {
+    label: 'Account balances',
+    severity: 'medium',
+    action: 'Check that your balance is what you expect.',
+    stepIds: ['reviewBalance'],
+  },
+  'Financial transactions': {
+    label: 'Money transfers',
+    severity: 'medium',
+    action: "Look for transfers you didn't make.",
+    stepIds: ['reviewStatements'],
+  },
+  'Financial investments': {
+    label: 'Investments',
+    severity: 'medium',
+    action: 'Turn down investment tips from strangers.',
+    stepIds: ['refuseMoneyOffers', 'reviewStatements'],
+  },
+  'Payment histories': {
+    label: 'Past payments',
+    severity: 'medium',
+    action: "Don't trust a caller just for knowing what you paid.",
+    stepIds: ['refuseMoneyOffers'],
+  },
+  'Payment methods': {
+    label: 'Ways you pay',
+    severity: 'medium',
+    action: 'Ignore messages that ask you to update a payment.',
+    stepIds: ['ignoreFakeMessages', 'reviewStatements'],
+  },
+  'Cryptocurrency wallet addresses': {
+    label: 'Crypto wallet addresses',
+    severity: 'medium',
+    action: 'Expect fake wallet support, and keep your phrase secret.',
+    stepIds: ['guardCryptocurrency'],
+  },
+  'Utility bills': {
+    label: 'Utility bills',
+    severity: 'medium',
+    action: 'Hang up on threats to shut off your power.',
+    stepIds: ['refuseMoneyOffers'],
+  },
+  'Reward program balances': {
+    label: 'Reward points',
+    severity: 'medium',
+    action: 'Check that your points are all there.',
+    stepIds: ['reviewBalance'],
+  },
+  'Loyalty program details': {
+    label: 'Loyalty program details',
+    severity: 'low',
+    action: "Look for rewards that you didn't cash in.",
+    stepIds: ['reviewBalance'],
+  },
+  'Income levels': {
+    label: 'Income',
+    severity: 'low',
+    action: 'Be wary of loan offers that know your income.',
+    stepIds: ['refuseMoneyOffers'],
+  },
+  Earnings: {
+    label: 'Earnings',
+    severity: 'low',
+    action: 'Be wary of messages about pay that you are owed.',
+    stepIds: ['refuseMoneyOffers'],
+  },
+  'Net worths': {
+    label: 'Net worth',
+    severity: 'low',
+    action: 'Be wary of strangers who offer to manage your money.',
+    stepIds: ['refuseMoneyOffers'],
+  },
+  'Living costs': {
+    label: 'Living costs',
+    severity: 'low',
+    action: 'Be wary of surprise offers to lower your bills.',
+    stepIds: ['refuseMoneyOffers'],
+  },
+  'Socioeconomic levels': {
+    label: 'Wealth estimates',
+    severity: 'low',
+    action: 'Be wary of grants or aid that cost a fee.',
+    stepIds: ['refuseMoneyOffers'],
+  },
+  'Charitable donations': {
+    label: 'Gifts to charity',
+    severity: 'low',
+    action: "Give only through a charity's own website.",
+    stepIds: ['ignoreFakeMessages'],
+  },
+};

@@ -64,7 +64,7 @@ async function applyMessage(
     await store.erasePairing();
     return 'unpaired';
   }
-  const remoteState = normalizeSyncState(message.state);
+  const remoteState = message.state;
   await store.saveMergedState(
     localState =>
       mergeSyncStates(

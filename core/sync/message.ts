@@ -3,12 +3,11 @@ import {utf8fromString, utf8toString} from '@exodus/bytes/utf8.js';
 import {xchacha20poly1305} from '@noble/ciphers/chacha.js';
 import {managedNonce} from '@noble/ciphers/utils.js';
 import type {Cipher} from '@noble/ciphers/utils.js';
-import {boolean, number, object} from 'yup';
-import type {ObjectSchema} from 'yup';
+import * as v from 'valibot';
 import type {Channel} from './channel';
 import type {Direction} from './relayClient';
+import {syncStateSchema} from './syncState';
 import type {SyncState} from './syncState';
-import {syncStateSchema} from './syncStateSchema';
 
 const FORMAT_VERSION = 1;
 
@@ -24,17 +23,16 @@ export type DecryptedMessage =
   | {status: 'valid'; message: SyncMessage}
   | {status: 'invalid' | 'newerVersion'};
 
-const newerVersionSchema = object({
-  formatVersion: number().moreThan(FORMAT_VERSION).required(),
-}).required();
+const newerVersionSchema = v.object({
+  formatVersion: v.pipe(v.number(), v.gtValue(FORMAT_VERSION)),
+});
 
-const messageSchema: ObjectSchema<SyncMessage & {formatVersion: number}> =
-  object({
-    formatVersion: number().oneOf([FORMAT_VERSION]).required(),
-    sequence: number().integer().positive().required(),
-    state: syncStateSchema.nullable().defined(),
-    isReplyRequested: boolean().required(),
-  }).required();
+const messageSchema = v.object({
+  formatVersion: v.literal(FORMAT_VERSION),
+  sequence: v.pipe(v.number(), v.safeInteger(), v.minValue(1)),
+  state: v.nullable(syncStateSchema),
+  isReplyRequested: v.boolean(),
+});
 
 /** The direction is associated data, so a message reflected to its sender fails authentication. */
 export function createCipher(channel: Channel, direction: Direction): Cipher {
@@ -62,10 +60,11 @@ export function decryptMessage(
   } catch {
     return {status: 'invalid'};
   }
-  if (newerVersionSchema.isValidSync(payload, {strict: true})) {
+  if (v.is(newerVersionSchema, payload)) {
     return {status: 'newerVersion'};
   }
-  return messageSchema.isValidSync(payload, {strict: true})
-    ? {status: 'valid', message: payload}
+  const result = v.safeParse(messageSchema, payload, {abortEarly: true});
+  return result.success
+    ? {status: 'valid', message: result.output}
     : {status: 'invalid'};
 }

@@ -1,18 +1,19 @@
-import {number, object, string} from 'yup';
-import type {ObjectSchema} from 'yup';
+import * as v from 'valibot';
+import {countSchema, timestampSchema} from '../records';
 
 /** A device's position in the exchange. It is stored with the pairing and holds no secret. */
-export type SyncProgress = {
-  lastSentSequence: number;
+export const syncProgressSchema = v.object({
+  lastSentSequence: countSchema,
   /** Hash of the last state that the relay accepted. Null forces the next send. */
-  lastSentDigest: string | null;
-  lastSentAt: string | null;
-  lastReceivedSequence: number;
+  lastSentDigest: v.nullable(v.string()),
+  lastSentAt: v.nullable(timestampSchema),
+  lastReceivedSequence: countSchema,
   /** Null until the other device has been heard from. */
-  lastReceivedAt: string | null;
+  lastReceivedAt: v.nullable(timestampSchema),
   /** The latest `updatedAt` received; see `createEditTimestamp`. */
-  latestReceivedTimestamp: string | null;
-};
+  latestReceivedTimestamp: v.nullable(timestampSchema),
+});
+export type SyncProgress = v.InferOutput<typeof syncProgressSchema>;
 
 export const INITIAL_SYNC_PROGRESS: SyncProgress = {
   lastSentSequence: 0,
@@ -22,15 +23,6 @@ export const INITIAL_SYNC_PROGRESS: SyncProgress = {
   lastReceivedAt: null,
   latestReceivedTimestamp: null,
 };
-
-export const syncProgressSchema: ObjectSchema<SyncProgress> = object({
-  lastSentSequence: number().integer().min(0).required(),
-  lastSentDigest: string().nullable().defined(),
-  lastSentAt: string().nullable().defined(),
-  lastReceivedSequence: number().integer().min(0).required(),
-  lastReceivedAt: string().nullable().defined(),
-  latestReceivedTimestamp: string().nullable().defined(),
-});
 
 /** Starts from the clock, so a device that enters the same code again is not taken for a replay. */
 export function getNextSequence(progress: SyncProgress, now: Date): number {

@@ -1,35 +1,51 @@
-import type {CreditFreeze, Finding, TaskArea, TaskState} from '../records';
+import * as v from 'valibot';
+import {
+  BUREAUS,
+  countSchema,
+  creditFreezeSchema,
+  findingSchema,
+  TASK_AREAS,
+  TASK_STATES,
+  timestampSchema,
+} from '../records';
+import type {Finding} from '../records';
 
 export const MAX_SYNCED_FINDING_COUNT = 5000;
 
 /** A task without its title and steps, which name sites. */
-export type SyncedTask = {
-  id: string;
-  area: TaskArea;
-  state: TaskState;
-  updatedAt: string;
-};
+export const syncedTaskSchema = v.object({
+  id: v.string(),
+  area: v.picklist(TASK_AREAS),
+  state: v.picklist(TASK_STATES),
+  updatedAt: timestampSchema,
+});
+export type SyncedTask = v.InferOutput<typeof syncedTaskSchema>;
 
-export type ScanSummary = {
-  scannedAt: string;
-  loginCount: number;
+export const scanSummarySchema = v.object({
+  scannedAt: timestampSchema,
+  loginCount: countSchema,
   /** Above zero, the scan was partial and must not be shown as clean. */
-  uncheckedCount: number;
+  uncheckedCount: countSchema,
   /** True when the scan used sample breach data; it must not be shown as clean. */
-  isSample: boolean;
-};
+  isSample: v.boolean(),
+});
+export type ScanSummary = v.InferOutput<typeof scanSummarySchema>;
 
-export type SyncState = {
-  findings: Finding[];
+export const syncStateSchema = v.object({
+  findings: v.pipe(
+    v.array(findingSchema),
+    v.maxLength(MAX_SYNCED_FINDING_COUNT),
+  ),
   /** Open findings that exist on the desktop but are not in `findings`. */
-  omittedFindingCount: number;
+  omittedFindingCount: countSchema,
   /** Null until the desktop has shared a scan. */
-  lastScan: ScanSummary | null;
-  freezes: CreditFreeze[];
-  tasks: SyncedTask[];
+  lastScan: v.nullable(scanSummarySchema),
+  freezes: v.pipe(v.array(creditFreezeSchema), v.maxLength(BUREAUS.length)),
+  tasks: v.array(syncedTaskSchema),
   /** For display only. Null until the phone has sent it. */
-  planName: string | null;
-};
+  planName: v.nullable(v.string()),
+});
+export type SyncState = v.InferOutput<typeof syncStateSchema>;
 
 export const EMPTY_SYNC_STATE: SyncState = {
   findings: [],
@@ -57,50 +73,24 @@ export function compareFindings(first: Finding, second: Finding): number {
 }
 
 /**
- * Returns the form of `state` that travels: sorted, capped at the worst
- * `MAX_SYNCED_FINDING_COUNT` findings, and copied field by field, so that a
- * local field such as a username or a task title cannot leave the device.
+ * Returns the form of `state` that travels: sorted, and capped at the worst
+ * `MAX_SYNCED_FINDING_COUNT` findings. Parsing drops every field that the schema
+ * does not name, so a username or a task title cannot leave the device.
  */
 export function normalizeSyncState(state: SyncState): SyncState {
   const findings = [...state.findings].sort(compareFindings);
   const omittedFindings = findings
     .slice(MAX_SYNCED_FINDING_COUNT)
     .filter(finding => !finding.fixed);
-  return {
-    findings: findings.slice(0, MAX_SYNCED_FINDING_COUNT).map(finding => ({
-      id: finding.id,
-      domain: finding.domain,
-      kind: finding.kind,
-      reuseCount: finding.reuseCount,
-      breachCount: finding.breachCount,
-      reuseGroupId: finding.reuseGroupId,
-      fixed: finding.fixed,
-      updatedAt: finding.updatedAt,
-    })),
+  return v.parse(syncStateSchema, {
+    ...state,
+    findings: findings.slice(0, MAX_SYNCED_FINDING_COUNT),
     omittedFindingCount: state.omittedFindingCount + omittedFindings.length,
-    lastScan: state.lastScan && {
-      scannedAt: state.lastScan.scannedAt,
-      loginCount: state.lastScan.loginCount,
-      uncheckedCount: state.lastScan.uncheckedCount,
-      isSample: state.lastScan.isSample,
-    },
-    freezes: state.freezes
-      .map(freeze => ({
-        bureau: freeze.bureau,
-        state: freeze.state,
-        frozenAt: freeze.frozenAt,
-        liftUntil: freeze.liftUntil,
-        updatedAt: freeze.updatedAt,
-      }))
-      .sort((first, second) => compareText(first.bureau, second.bureau)),
-    tasks: state.tasks
-      .map(task => ({
-        id: task.id,
-        area: task.area,
-        state: task.state,
-        updatedAt: task.updatedAt,
-      }))
-      .sort((first, second) => compareText(first.id, second.id)),
-    planName: state.planName,
-  };
+    freezes: [...state.freezes].sort((first, second) =>
+      compareText(first.bureau, second.bureau),
+    ),
+    tasks: [...state.tasks].sort((first, second) =>
+      compareText(first.id, second.id),
+    ),
+  });
 }

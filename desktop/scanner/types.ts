@@ -33,6 +33,17 @@ export type ScanOptions = CheckOptions & {
   rangeUrl: string;
   /** A random secret of this desktop install. It keys every id in the report. */
   idKey: string;
+  /** Omit it in a browser, where the header would fail the provider's preflight. */
+  userAgent?: string;
+  retryPolicy?: RetryPolicy;
+};
+
+export type RetryPolicy = {
+  attemptCount: number;
+  /** Attempt n gets n times this, so that a slow connection still completes. */
+  timeoutStepMs: number;
+  /** The delay before the first retry. It triples each time, with jitter. */
+  initialDelayMs: number;
 };
 
 export type Scan = {

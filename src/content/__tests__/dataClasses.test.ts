@@ -62,6 +62,15 @@ describe('createBreachStep', () => {
     );
   });
 
+  it('links to the change-password page of a well-known site', () => {
+    expect(
+      createBreachStep('changePassword', {
+        title: 'Twitter',
+        domain: 'twitter.com',
+      }).link?.url,
+    ).toBe('https://x.com/settings/password');
+  });
+
   it('carries the official link and phone number', () => {
     expect(createBreachStep('reviewCreditReports', site)).toMatchObject({
       link: {url: 'https://www.annualcreditreport.com'},

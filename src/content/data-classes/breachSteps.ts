@@ -1,5 +1,6 @@
 import type {GuideStep} from '../guideStep';
 import {OFFICIAL_CONTACTS} from '../officialContacts';
+import {findSignInSite} from '../sign-in/signInSites';
 
 /** `domain` is '' when the breach has no site to sign in to. */
 export type BreachSite = {title: string; domain: string};
@@ -189,9 +190,13 @@ export function createBreachStep(
   const {text, link, phone, createSiteText}: BreachStep = BREACH_STEPS[stepId];
   if (createSiteText && site.domain !== '') {
     const domain = site.domain.toLowerCase();
+    const passwordUrl =
+      stepId === 'changePassword'
+        ? findSignInSite(domain)?.links.changePassword
+        : undefined;
     return {
       text: createSiteText(site.title),
-      link: {label: `Open ${domain}`, url: `https://${domain}`},
+      link: {label: `Open ${domain}`, url: passwordUrl ?? `https://${domain}`},
     };
   }
   return {text, ...(link && {link}), ...(phone && {phone})};

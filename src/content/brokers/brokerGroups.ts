@@ -1,5 +1,6 @@
 import type {GuideStep} from '../guideStep';
 import {MAJOR_BROKERS} from './majorBrokers';
+import {NETWORK_BROKERS} from './networkBrokers';
 import {OTHER_BROKERS} from './otherBrokers';
 import type {BrokerEntry, BrokerGroup} from './types';
 
@@ -52,6 +53,7 @@ function createBrokerGroup(entry: BrokerEntry): BrokerGroup {
 
 /** One group per opt-out, in priority order. */
 export const BROKER_GROUPS: readonly BrokerGroup[] = [
+  ...NETWORK_BROKERS,
   ...MAJOR_BROKERS,
   ...OTHER_BROKERS,
 ].map(createBrokerGroup);

@@ -2,6 +2,7 @@ import {userInfo} from 'node:os';
 import {fileURLToPath} from 'node:url';
 import {runner} from 'node-pg-migrate';
 import pg from 'pg';
+import {getErrorMessage} from '../src/run-command.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(
   new URL('../migrations', import.meta.url),
@@ -51,9 +52,7 @@ async function runStatement(
   }
 }
 
-export async function createDatabaseIfMissing(
-  databaseUrl: string,
-): Promise<void> {
+async function connectOrCreateDatabase(databaseUrl: string): Promise<void> {
   try {
     await runStatement(databaseUrl, 'SELECT 1');
   } catch (error) {
@@ -66,6 +65,19 @@ export async function createDatabaseIfMissing(
     await runStatement(
       replaceDatabaseName(databaseUrl, 'postgres'),
       `CREATE DATABASE ${getQuotedDatabaseName(databaseUrl)}`,
+    );
+  }
+}
+
+export async function createDatabaseIfMissing(
+  databaseUrl: string,
+): Promise<void> {
+  try {
+    await connectOrCreateDatabase(databaseUrl);
+  } catch (error) {
+    throw new Error(
+      `Cannot use PostgreSQL (${getErrorMessage(error)}). Start it, or set DATABASE_URL to postgres://USER:PASSWORD@HOST:5432/porchlight.`,
+      {cause: error},
     );
   }
 }

@@ -85,8 +85,8 @@ export class CatalogueRepository {
     });
   }
 
-  /** Upserts the provider's breaches, deletes none, and records the refresh time. */
-  saveRefresh(breaches: Breach[]): Promise<void> {
+  /** Upserts the provider's breaches, deletes none, and records the refresh time. Returns the number of changes. */
+  saveRefresh(breaches: Breach[]): Promise<number> {
     return this.database.runInTransaction(async transaction => {
       const {refreshedAt} = await lockCatalogue(transaction);
       const updatedCount = await updateKnownBreaches(transaction, breaches);
@@ -99,6 +99,7 @@ export class CatalogueRepository {
       await transaction.query(
         'UPDATE breach_catalogue SET refreshed_at = now()',
       );
+      return updatedCount + insertedCount;
     });
   }
 }

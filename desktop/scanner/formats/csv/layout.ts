@@ -45,7 +45,12 @@ function findHeaderLayout(preview: string): Layout | undefined {
   const lines = preview.split(/(?<=\n|\r(?![\r\n]))/, MAX_HEADER_LINE_NUMBER);
   let bodyOffset = 0;
   for (const [lineIndex, line] of lines.entries()) {
+    // An odd number of quotes means that this line is inside a multi-line note.
+    const quoteCount = preview.slice(0, bodyOffset).split('"').length - 1;
     bodyOffset += line.length;
+    if (quoteCount % 2 === 1) {
+      continue;
+    }
     for (const delimiter of DELIMITERS) {
       const [header] = previewRows(line, delimiter, 1);
       if (header && isHeader(header)) {
@@ -86,12 +91,18 @@ function findHeaderlessLayout(preview: string): Layout | undefined {
     }
     if (
       isUrlColumn(rows, OLD_DASHLANE_HEADER.indexOf('url')) &&
-      rows.every(row => row.length === OLD_DASHLANE_HEADER.length)
+      rows.every(isOldDashlaneRow)
     ) {
       return createLayout('Dashlane', OLD_DASHLANE_HEADER);
     }
   }
   return undefined;
+}
+
+/** The password's position is known only in a five-column row; other rows must not be logins. */
+function isOldDashlaneRow(row: string[]): boolean {
+  const [, url, , password] = row;
+  return row.length === OLD_DASHLANE_HEADER.length || (!url && !password);
 }
 
 /** The first row must be data too: an unknown header has a label in this column. */

@@ -37,7 +37,10 @@ export function parseRows(
   try {
     return parse(text, {
       ...ROW_OPTIONS,
-      delimiter,
+      // A file with spaces after its delimiters can omit them before a quote.
+      delimiter: delimiter.endsWith(' ')
+        ? [delimiter, delimiter.trim()]
+        : delimiter,
       // A quote inside an unquoted value is literal. LastPass writes these.
       relax_quotes: true,
       raw: true,

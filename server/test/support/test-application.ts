@@ -42,10 +42,10 @@ export async function startTestApplication(
   databaseUrl: string,
   options: TestApplicationOptions = {},
 ): Promise<TestApplication> {
-  const configuration = {
-    ...createTestConfiguration(databaseUrl),
-    ...options.configuration,
-  };
+  const configuration = Object.assign(
+    createTestConfiguration(databaseUrl),
+    options.configuration,
+  );
   const nest = await createApplication({
     logger: ['error'],
     ...options,

@@ -1,4 +1,4 @@
-import {parseAddress, splitCells} from './address-line.js';
+import {parseAddresses, splitCells} from './address-line.js';
 
 const BLANK_LINE = /^[\s,;|"]*$/;
 const ADDRESS_COLUMN_NAME = /e[- _]?mail|^\W*mail\W*$/i;
@@ -56,9 +56,7 @@ export class AddressListReader {
       return [];
     }
     const cells = splitCells(line);
-    const addresses = this.selectAddressCells(cells)
-      .map(parseAddress)
-      .filter(address => address !== undefined);
+    const addresses = parseAddresses(this.selectAddressCells(cells));
     this.report.addressCount += addresses.length;
     if (addresses.length === 0 && !this.readHeader(cells)) {
       this.recordSkippedLine(this.report.lineCount);
@@ -84,7 +82,10 @@ export class AddressListReader {
     const addressColumnIndexes = [...cells.keys()].filter(index =>
       ADDRESS_COLUMN_NAME.test(cells[index]!),
     );
-    if (addressColumnIndexes.length === 0) {
+    // A spreadsheet pads a title with empty cells to the width of its table.
+    const isPaddedTitle =
+      cells.length > 1 && cells.slice(1).every(cell => BLANK_LINE.test(cell));
+    if (addressColumnIndexes.length === 0 || isPaddedTitle) {
       return false;
     }
     if (this.report.header) {

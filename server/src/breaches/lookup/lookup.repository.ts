@@ -11,7 +11,7 @@ export interface LookupRow {
 }
 
 // One statement reads one snapshot, so the coverage never includes a list that was not searched.
-const LOOKUP_STATEMENT = `
+export const LOOKUP_STATEMENT = `
   SELECT coverage.breach_count AS "breachCount", coverage.updated_at AS "updatedAt",
          matches.facts AS breach, matches.is_sample AS "isSample"
   FROM breach_coverage AS coverage

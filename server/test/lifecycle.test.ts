@@ -1,0 +1,108 @@
+import {afterEach, beforeEach, describe, expect, test} from 'vitest';
+import {Database} from '../src/database/database.js';
+import {
+  getBreachIds,
+  importLines,
+  lookUpAddress,
+} from './breaches/breach-fixtures.js';
+import {countBlockedStatements} from './support/count-blocked-statements.js';
+import {
+  type DatabaseProxy,
+  startDatabaseProxy,
+} from './support/database-proxy.js';
+import type {TestApplication} from './support/test-application.js';
+import {createTestHarness} from './support/test-harness.js';
+
+const ANN = 'ann@example.test';
+const POLL_OPTIONS = {timeout: 20_000};
+
+const harness = createTestHarness();
+const {database} = harness;
+let proxy: DatabaseProxy;
+let application: TestApplication;
+
+beforeEach(async () => {
+  proxy = await startDatabaseProxy(database.url);
+  application = await harness.startApplication({
+    logger: false,
+    configuration: {databaseUrl: proxy.databaseUrl},
+  });
+  await importLines(database, 'Adobe', [ANN]);
+  await lookUpAddress(application, ANN);
+});
+afterEach(async () => {
+  await harness.closeApplications();
+  proxy.close();
+});
+
+describe('while the database is down', () => {
+  beforeEach(() => proxy.setAvailable(false));
+
+  test('GET /health gives 503', async () => {
+    const response = await application.http.get('/health');
+
+    expect([response.status, response.body.code]).toEqual([
+      503,
+      'database_unavailable',
+    ]);
+  });
+
+  test('a lookup fails instead of reporting no breaches', async () => {
+    const response = await lookUpAddress(application, ANN);
+
+    expect([response.status, response.body.breaches]).toEqual([500, undefined]);
+  });
+
+  test('lookups work again once it is back', async () => {
+    await lookUpAddress(application, ANN);
+
+    proxy.setAvailable(true);
+
+    expect(getBreachIds(await lookUpAddress(application, ANN))).toEqual([
+      'Adobe',
+    ]);
+  });
+
+  test('a new server refuses to start and names DATABASE_URL', async () => {
+    const start = harness.startApplication({
+      logger: false,
+      configuration: {databaseUrl: proxy.databaseUrl},
+    });
+
+    await expect(start).rejects.toThrow('DATABASE_URL');
+  });
+});
+
+test('a connection that is terminated in a transaction does not stop the server', async () => {
+  const transaction = application.nest
+    .get(Database)
+    .runInTransaction(client =>
+      client.query('SELECT pg_terminate_backend(pg_backend_pid())'),
+    );
+
+  await expect(transaction).rejects.toThrow('terminating connection');
+  expect(getBreachIds(await lookUpAddress(application, ANN))).toEqual([
+    'Adobe',
+  ]);
+});
+
+test('a shutdown completes the request in progress, also on a keep-alive connection', async () => {
+  const {responsePromise, closePromise} = await database.runInTransaction(
+    async transaction => {
+      await transaction.query('LOCK breach_catalogue');
+      const responsePromise = fetch(`${application.url}/breaches`);
+      await expect
+        .poll(() => countBlockedStatements(database), POLL_OPTIONS)
+        .toBe(1);
+      const closePromise = application.close();
+      await expect
+        .poll(() => application.nest.getHttpServer().listening, POLL_OPTIONS)
+        .toBe(false);
+      return {responsePromise, closePromise};
+    },
+  );
+
+  const response = await responsePromise;
+  expect(await response.json()).toMatchObject({isComplete: false});
+  await closePromise;
+});

@@ -1,4 +1,5 @@
 import {Module} from '@nestjs/common';
+import {ScamController} from './scam.controller.js';
 
-@Module({})
+@Module({controllers: [ScamController]})
 export class ScamModule {}

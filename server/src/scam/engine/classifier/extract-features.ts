@@ -1,0 +1,75 @@
+import {stemmer} from 'stemmer';
+import {BRAND_ALIAS} from '../brands/find-claimed-brands.js';
+import {getMatchSpan, type Span} from '../message/mapped-text.js';
+
+export interface Token extends Span {
+  stem: string;
+}
+
+/** A message makes its pitch early; the rest is footers and filler. */
+const MAX_CLASSIFIED_LENGTH = 1500;
+const TOKEN = new RegExp(
+  `(${BRAND_ALIAS.source})|\\w{1,30}(?:'[a-z]{1,2})?|[?!]`,
+  'g',
+);
+
+/** Spellings that tell the country or decade of a corpus and nothing about intent. */
+const STANDARD_SPELLINGS = new Map(
+  Object.entries({
+    u: 'you',
+    ur: 'your',
+    r: 'are',
+    pls: 'please',
+    plz: 'please',
+    mum: 'mom',
+    txt: 'text',
+    msg: 'message',
+    acct: 'account',
+    parcel: 'package',
+  }),
+);
+
+function getStem(word: string): string {
+  if (word.startsWith('_')) {
+    return word;
+  }
+  return /\d/.test(word)
+    ? '_number_'
+    : stemmer(STANDARD_SPELLINGS.get(word) ?? word.replace("'", ''));
+}
+
+/** Masks brands and numbers and drops links, which the signals judge and which would reveal a corpus. */
+export function tokenizeProse(prose: string): Token[] {
+  return [...prose.slice(0, MAX_CLASSIFIED_LENGTH).matchAll(TOKEN)]
+    .filter(
+      ([word]) => word !== '_link_' && word !== 'http' && word !== 'https',
+    )
+    .map(match => ({
+      ...getMatchSpan(match),
+      stem: match[1] ? '_brand_' : getStem(match[0]),
+    }));
+}
+
+/** Returns each distinct stem and pair of adjacent stems, with its first position. */
+export function extractFeatures(prose: string): Map<string, Span> {
+  const features = new Map<string, Span>();
+  let previous: Token | undefined;
+  for (const token of tokenizeProse(prose)) {
+    if (!features.has(token.stem)) {
+      features.set(token.stem, token);
+    }
+    if (previous && !features.has(`${previous.stem} ${token.stem}`)) {
+      features.set(`${previous.stem} ${token.stem}`, {
+        start: previous.start,
+        end: token.end,
+      });
+    }
+    previous = token;
+  }
+  return features;
+}
+
+/** The value of every feature of a message. The constant keeps a few words from giving a confident score. */
+export function getFeatureValue(featureCount: number): number {
+  return 1 / Math.sqrt(featureCount + 10);
+}

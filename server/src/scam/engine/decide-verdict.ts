@@ -1,0 +1,66 @@
+import type {Category, Verdict} from './scam-analysis.js';
+import type {Finding} from './signals/finding.js';
+
+const SUSPICIOUS_SCORE = 3;
+const SCAM_SCORE = 6;
+/** "Scam" needs explainable evidence of this weight, whatever the classifier says. */
+const MIN_SCAM_RISK_WEIGHT = 3.5;
+/** Signals about one link or one sender are correlated, so each group's sum is capped. */
+const MAX_GROUP_WEIGHT = 5;
+
+export interface Evidence {
+  risks: Finding[];
+  reassurances: Finding[];
+  wordingWeight: number;
+}
+
+function sumWeights(findings: Finding[]): number {
+  return findings.reduce((sum, {weight}) => sum + weight, 0);
+}
+
+function sumRiskWeights(risks: Finding[]): number {
+  const linkWeight = sumWeights(
+    risks.filter(({code}) => code.startsWith('link_')),
+  );
+  const senderWeight = sumWeights(
+    risks.filter(({code}) => code.startsWith('sender_')),
+  );
+  const otherWeight = sumWeights(risks) - linkWeight - senderWeight;
+  return (
+    Math.min(linkWeight, MAX_GROUP_WEIGHT) +
+    Math.min(senderWeight, MAX_GROUP_WEIGHT) +
+    otherWeight
+  );
+}
+
+export function decideVerdict({
+  risks,
+  reassurances,
+  wordingWeight,
+}: Evidence): Verdict {
+  const riskWeight = sumRiskWeights(risks);
+  const isOverridden = risks.some(
+    ({overridesReassurance}) => overridesReassurance,
+  );
+  // Ordinary-sounding words around a demand for gift cards or a fake link must not excuse it.
+  const score = isOverridden
+    ? riskWeight + Math.max(wordingWeight, 0)
+    : riskWeight + wordingWeight + sumWeights(reassurances);
+  if (score >= SCAM_SCORE && riskWeight >= MIN_SCAM_RISK_WEIGHT) {
+    return 'scam';
+  }
+  return score >= SUSPICIOUS_SCORE ? 'suspicious' : 'safe';
+}
+
+/** The story that a message tells decides its category; the impersonated brand is the fallback. */
+export function decideCategory(risks: Finding[]): Category {
+  const categorized = risks.filter(({category}) => category !== undefined);
+  const pretext = categorized.find(({code}) => code.startsWith('pretext_'));
+  const isBankImpersonation = categorized.some(
+    ({category}) => category === 'bank_alert',
+  );
+  if (pretext?.code === 'pretext_account_problem' && isBankImpersonation) {
+    return 'bank_alert';
+  }
+  return (pretext ?? categorized[0])?.category ?? 'other';
+}

@@ -1,0 +1,146 @@
+import {
+  findBrandByHost,
+  findBrandByPhoneNumber,
+  isBrandHost,
+} from '../brands/brand-index.js';
+import {classifyHost} from '../domains/classify-host.js';
+import {FREE_MAILBOX_DOMAINS} from '../domains/domain-lists.js';
+import type {Message} from '../message/parse-message.js';
+import type {Finding} from './finding.js';
+import {
+  getUnverifiedLinks,
+  isSenderNamedAfterDomain,
+  isSendersOwnLink,
+} from './link-ownership.js';
+import {compilePhrases, findPhrases} from './phrase-signal.js';
+
+const REDIRECT_PATH = /^\/(?:url\b|amp\/|l\.php|redir|slink|link\?)/i;
+const CODE_DELIVERY = compilePhrases([
+  /(?:code|otp|pin|passcode)(?: for [\w. ]{1,25})?(?: is)?:? (?:[a-z]{1,2}-)?\d{3}[ -]?\d{1,5}/,
+  /\d{3}[ -]?\d{1,5} (?:is|as) (?:your|the) ~ (?:code|otp|pin|passcode|password)/,
+]);
+
+function hasUnverifiedPhoneNumber({phoneNumbers}: Message): boolean {
+  return phoneNumbers.some(phoneNumber => !findBrandByPhoneNumber(phoneNumber));
+}
+
+function detectOfficialLinks(message: Message): Finding | undefined {
+  const officialLinks = message.links.filter(({type}) => type === 'official');
+  const link =
+    officialLinks.find(({host}) =>
+      message.claimedBrands.some(({brand}) => isBrandHost(brand, host)),
+    ) ?? officialLinks[0];
+  // Email can borrow a brand's footer links, so there the sender decides.
+  if (
+    !link ||
+    message.headers.from?.host ||
+    getUnverifiedLinks(message).length > 0 ||
+    officialLinks.some(({path}) => REDIRECT_PATH.test(path))
+  ) {
+    return undefined;
+  }
+  const brand = findBrandByHost(link.host);
+  return {
+    code: 'reassurance_official_link',
+    weight:
+      hasUnverifiedPhoneNumber(message) || message.emailAddresses.length > 0
+        ? -2
+        : -4,
+    title: brand
+      ? `The link goes to ${brand.name}`
+      : 'The link goes to an official site',
+    detail: `${link.host.domain} is ${brand ? 'their real address' : 'a government or school address'}.`,
+    matchedSubstrings: [link.sourceText],
+  };
+}
+
+function detectOfficialSender(message: Message): Finding | undefined {
+  const {from} = message.headers;
+  if (
+    !from?.host ||
+    FREE_MAILBOX_DOMAINS.has(from.host.domain) ||
+    classifyHost(from.host) !== 'official'
+  ) {
+    return undefined;
+  }
+  const brand = findBrandByHost(from.host);
+  const hasOfficialLink = message.links.some(({type}) => type === 'official');
+  const hasUnverifiedLink = getUnverifiedLinks(message).length > 0;
+  // School and agency mailboxes are often hijacked, and From alone is easy to forge.
+  if (!hasOfficialLink && (hasUnverifiedLink || !brand)) {
+    return undefined;
+  }
+  return {
+    code: 'reassurance_official_sender',
+    weight: hasOfficialLink ? (hasUnverifiedLink ? -3 : -5) : -2,
+    title: brand
+      ? `The sender's address belongs to ${brand.name}`
+      : "The sender's address is an official one",
+    detail: `${from.host.domain} is a real address, though a sender's address can be forged.`,
+    matchedSubstrings: [from.sourceText],
+  };
+}
+
+function detectOfficialPhone(message: Message): Finding | undefined {
+  const [phoneNumber] = message.phoneNumbers;
+  const brand =
+    phoneNumber === undefined ? undefined : findBrandByPhoneNumber(phoneNumber);
+  if (
+    !brand ||
+    hasUnverifiedPhoneNumber(message) ||
+    getUnverifiedLinks(message).length > 0
+  ) {
+    return undefined;
+  }
+  return {
+    code: 'reassurance_official_phone',
+    weight: message.headers.from ? -1 : -3.5,
+    title: `The phone number belongs to ${brand.name}`,
+    detail: 'It matches their published customer service number.',
+    matchedSubstrings: message.phoneNumbers.slice(0, 1),
+  };
+}
+
+function detectConsistentSender(message: Message): Finding | undefined {
+  const link = message.links.find(
+    ({host, type}) => type === 'unknown' && isSendersOwnLink(host, message),
+  );
+  if (!link) {
+    return undefined;
+  }
+  const isEmail = isSenderNamedAfterDomain(message);
+  const hasUnverifiedLink = getUnverifiedLinks(message).length > 0;
+  return {
+    code: 'reassurance_consistent_sender',
+    weight: isEmail && !hasUnverifiedLink ? -2.25 : -1,
+    title: "The link matches the sender's name",
+    detail: `${link.host.domain} fits who the message says it's from, though we can't confirm who owns it.`,
+    matchedSubstrings: [link.sourceText],
+  };
+}
+
+function detectCodeDelivery(message: Message): Finding | undefined {
+  const matchedSubstrings = findPhrases(message, CODE_DELIVERY);
+  if (
+    matchedSubstrings.length === 0 ||
+    getUnverifiedLinks(message).length > 0 ||
+    hasUnverifiedPhoneNumber(message)
+  ) {
+    return undefined;
+  }
+  return {
+    code: 'reassurance_code_delivery',
+    weight: -1.5,
+    title: "It gives you a code and doesn't ask for one",
+    detail: 'Never read the code to anyone who calls or texts you.',
+    matchedSubstrings,
+  };
+}
+
+export const REASSURANCE_DETECTORS = [
+  detectOfficialLinks,
+  detectOfficialSender,
+  detectOfficialPhone,
+  detectConsistentSender,
+  detectCodeDelivery,
+];

@@ -1,4 +1,5 @@
 export interface VerifiedPurchase {
+  /** The same for every renewal and tier change of one subscription. */
   purchaseId: string;
   tier: 'patch' | 'premium' | 'family';
   expiresAt: Date;
@@ -9,6 +10,9 @@ export interface VerifiedPurchase {
  * `@Inject(ReceiptVerifier) receiptVerifier: ReceiptVerifier | null`.
  */
 export abstract class ReceiptVerifier {
-  /** Resolves to null for an invalid receipt. */
+  /**
+   * Resolves to the purchase's current state, or to null for an invalid receipt.
+   * Rejects when the store cannot be reached.
+   */
   abstract verifyReceipt(receipt: string): Promise<VerifiedPurchase | null>;
 }

@@ -1,4 +1,15 @@
 import {Module} from '@nestjs/common';
+import {AccessTokensModule} from '../access-tokens/access-tokens.module.js';
+import {FamilyRepositoriesModule} from './family-repositories.module.js';
+import {
+  FamilyMemberController,
+  FamilyOwnerController,
+} from './family-seats.controller.js';
+import {FamilySeatsService} from './family-seats.service.js';
 
-@Module({})
+@Module({
+  imports: [AccessTokensModule, FamilyRepositoriesModule],
+  controllers: [FamilyOwnerController, FamilyMemberController],
+  providers: [FamilySeatsService],
+})
 export class FamilySeatsModule {}

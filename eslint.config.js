@@ -7,7 +7,7 @@ const typescriptEslint = require('typescript-eslint');
 const {IMPORT_ZONES} = require('./scripts/lint/importZones');
 const {PHONE_RUNTIME_RULES} = require('./scripts/lint/phoneRuntimeRules');
 
-const TEST_FILES = ['**/__tests__/**', 'e2e/**'];
+const TEST_FILES = ['**/__tests__/**', 'e2e/**', 'playwright.config.ts'];
 
 module.exports = typescriptEslint.config(
   {ignores: ['android', 'ios', 'build', 'server', '**/*.generated.*']},
@@ -52,6 +52,6 @@ module.exports = typescriptEslint.config(
   },
   {
     files: ['jest.setup.js'],
-    languageOptions: {globals: {jest: 'readonly'}},
+    languageOptions: {globals: {jest: 'readonly', beforeEach: 'readonly'}},
   },
 );

@@ -65,6 +65,8 @@ export const fixTaskSchema = v.object({
   area: v.picklist(TASK_AREAS),
   refId: v.string(),
   title: v.string(),
+  /** What the task is about when the title does not say, such as the address. */
+  subject: v.optional(v.string()),
   summary: v.string(),
   minutes: countSchema,
   priority: v.picklist(TASK_PRIORITIES),

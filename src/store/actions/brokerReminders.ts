@@ -1,0 +1,7 @@
+import type {Runtime} from '../runtime';
+
+// HANDOVER
+
+export function observeBrokerReminders(_runtime: Runtime): () => void {
+  return () => {};
+}

@@ -1,0 +1,37 @@
+import type {ReactElement} from 'react';
+import {IconTile} from '../../components/IconTile';
+import {Pill} from '../../components/Pill';
+import type {AccountRow} from './accountRows';
+import {getStatusStyle} from './statusStyles';
+
+function describeAccount({username, reuseCount}: AccountRow): string {
+  const reuseText = reuseCount > 0 && `Used on ${reuseCount} accounts`;
+  return [username, reuseText].filter(Boolean).join(' · ');
+}
+
+/** The initial stands in for the site's icon: fetching icons would disclose the account list. */
+export function AccountHeading({
+  row,
+  isSample,
+  isSelected,
+}: {
+  row: AccountRow;
+  isSample: boolean;
+  isSelected: boolean;
+}): ReactElement {
+  const style = getStatusStyle(row.status, isSample);
+  return (
+    <>
+      <IconTile tone={style.tone} isOnTint={isSelected}>
+        {[...row.name][0]?.toUpperCase()}
+      </IconTile>
+      <div className="min-w-0 flex-1">
+        <p className="truncate font-semibold">{row.name}</p>
+        <p className="truncate text-secondary text-muted">
+          {describeAccount(row)}
+        </p>
+      </div>
+      <Pill {...style} />
+    </>
+  );
+}

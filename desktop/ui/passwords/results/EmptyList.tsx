@@ -1,0 +1,44 @@
+import {ListFilter, Lock, Search} from 'lucide-react';
+import type {ReactElement} from 'react';
+import {Button} from '../../components/Button';
+import {IconTile} from '../../components/IconTile';
+
+type EmptyListProps = {
+  isSearching: boolean;
+  /** False after a restart, when only the accounts with findings are known. */
+  hasReport: boolean;
+  onShowAll?: () => void;
+};
+
+export function EmptyList({
+  isSearching,
+  hasReport,
+  onShowAll,
+}: EmptyListProps): ReactElement {
+  const FilterIcon = hasReport ? ListFilter : Lock;
+  return (
+    <div className="flex h-full flex-col items-center justify-center gap-3 p-6 text-center">
+      <IconTile tone="accent">
+        {isSearching ? <Search /> : <FilterIcon />}
+      </IconTile>
+      <div role="status">
+        <p className="font-semibold">
+          {isSearching
+            ? 'No account matches your search'
+            : 'No accounts in this list'}
+        </p>
+        {!hasReport && (
+          <p className="text-balance text-secondary text-muted">
+            Porchlight saves only the accounts that had a problem. Scan again to
+            see the rest.
+          </p>
+        )}
+      </div>
+      {onShowAll && (
+        <Button variant="soft" onClick={onShowAll}>
+          Show all accounts
+        </Button>
+      )}
+    </div>
+  );
+}

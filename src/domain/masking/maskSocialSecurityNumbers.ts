@@ -1,0 +1,15 @@
+import {maskAlphanumerics} from './maskCharacters';
+
+const GROUPED_NUMBER = /(?<![\d+]|\d-)\d{3}([ .-])\d{2}\1\d{4}(?!-?\d)/g;
+const LABELLED_NUMBER =
+  /(\b(?:ssn|ss ?#|itin|social(?: security)?)[^\d•]{0,24})(\d{3}[\s-]?\d{2}[\s-]?\d{4})(?!\d)/gi;
+
+export function maskSocialSecurityNumbers(text: string): string {
+  return text
+    .replace(GROUPED_NUMBER, maskAlphanumerics)
+    .replace(
+      LABELLED_NUMBER,
+      (_match, label: string, digits: string) =>
+        label + maskAlphanumerics(digits),
+    );
+}

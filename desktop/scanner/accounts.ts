@@ -14,6 +14,7 @@ const STATUS_ORDER: AccountStatus[] = [
   'clean',
 ];
 
+type IdFactory = (parts: string[]) => string;
 type ReuseGroup = {id: string; accountCount: number};
 
 /** Merges logins into accounts, worst first. Of an account's passwords, the worst result wins. */
@@ -22,7 +23,8 @@ export function buildAccounts(
   breachCounts: BreachCounts,
   idKey: string,
 ): Account[] {
-  const reuseGroups = findReuseGroups(logins, idKey);
+  const createId = createIdFactory(idKey);
+  const reuseGroups = findReuseGroups(logins, createId);
   return [...groupBy(logins, getAccountKey)]
     .map(([accountKey, accountLogins]): Account => {
       const {site, title, username} =
@@ -39,7 +41,7 @@ export function buildAccounts(
         .sort((first, second) => second.accountCount - first.accountCount);
       const reuseCount = reuseGroup?.accountCount ?? 0;
       return {
-        id: createId(idKey, ['account', accountKey]),
+        id: createId(['account', accountKey]),
         domain: site?.domain ?? null,
         title,
         username,
@@ -50,8 +52,8 @@ export function buildAccounts(
         reuseCount,
         ...(reuseGroup && {reuseGroupId: reuseGroup.id}),
         findingIds: {
-          breached: createId(idKey, ['breached', accountKey]),
-          reused: createId(idKey, ['reused', accountKey]),
+          breached: createId(['breached', accountKey]),
+          reused: createId(['reused', accountKey]),
         },
       };
     })
@@ -66,7 +68,7 @@ function getAccountKey({site, title, username}: HashedLogin): string {
 /** Groups by password hash. A group's id derives from its members, never from the password. */
 function findReuseGroups(
   logins: HashedLogin[],
-  idKey: string,
+  createId: IdFactory,
 ): Map<string, ReuseGroup> {
   const uses = logins.flatMap(login =>
     login.passwordHashes.map(hash => ({hash, login})),
@@ -76,7 +78,7 @@ function findReuseGroups(
     const accountKeys = new Set(hashUses.map(use => getAccountKey(use.login)));
     if (accountKeys.size > 1) {
       reuseGroups.set(hash, {
-        id: createId(idKey, ['group', ...[...accountKeys].sort()]),
+        id: createId(['group', ...[...accountKeys].sort()]),
         accountCount: accountKeys.size,
       });
     }
@@ -84,10 +86,13 @@ function findReuseGroups(
   return reuseGroups;
 }
 
-function createId(idKey: string, parts: string[]): string {
-  const message = utf8ToBytes(JSON.stringify(parts));
-  const digest = hmac(sha256, utf8ToBytes(idKey), message);
-  return bytesToHex(digest.subarray(0, ID_BYTES));
+function createIdFactory(idKey: string): IdFactory {
+  const keyedHash = hmac.create(sha256, utf8ToBytes(idKey));
+  return parts => {
+    const message = utf8ToBytes(JSON.stringify(parts));
+    const digest = keyedHash.clone().update(message).digest();
+    return bytesToHex(digest.subarray(0, ID_BYTES));
+  };
 }
 
 function getStatus(

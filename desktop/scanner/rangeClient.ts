@@ -29,7 +29,7 @@ export function fetchRange(
 ): Promise<string> {
   const policy = options.retryPolicy ?? DEFAULT_RETRY_POLICY;
   // A derived signal keeps the listeners of all requests off the shared one.
-  const signal = AbortSignal.any(options.signal ? [options.signal] : []);
+  const signal = options.signal && AbortSignal.any([options.signal]);
   return pRetry(
     attemptNumber =>
       requestRange(prefix, attemptNumber * policy.timeoutStepMs, {
@@ -49,11 +49,13 @@ export function fetchRange(
 async function requestRange(
   prefix: string,
   timeoutMs: number,
-  {rangeUrl, userAgent, signal}: RangeOptions & {signal: AbortSignal},
+  {rangeUrl, userAgent, signal}: RangeOptions,
 ): Promise<string> {
   // In Node, axios's `timeout` measures inactivity, which a trickling reply never reaches.
-  const deadline = new AbortController();
-  const timer = setTimeout(() => deadline.abort(), timeoutMs);
+  const controller = new AbortController();
+  const abortRequest = (): void => controller.abort();
+  const timer = setTimeout(abortRequest, timeoutMs);
+  signal?.addEventListener('abort', abortRequest);
   try {
     const {data} = await axios.get<string>(`/range/${prefix}`, {
       baseURL: rangeUrl,
@@ -62,7 +64,7 @@ async function requestRange(
       maxRedirects: 0,
       maxContentLength: MAX_RANGE_BYTES,
       validateStatus: status => status === 200,
-      signal: AbortSignal.any([signal, deadline.signal]),
+      signal: controller.signal,
     });
     if (data.length > MAX_RANGE_BYTES || !RANGE_PATTERN.test(data)) {
       throw new Error('The range response is not a list of SUFFIX:COUNT rows.');
@@ -70,6 +72,7 @@ async function requestRange(
     return data;
   } finally {
     clearTimeout(timer);
+    signal?.removeEventListener('abort', abortRequest);
   }
 }
 

@@ -1,9 +1,13 @@
 // The browser build has its own Buffer, so it runs in a Worker and in Node.
 import {CsvError, parse} from 'csv-parse/browser/esm/sync';
+import {assertLoginCount} from '../../limits';
 import {UnreadableExportError} from '../../rejections';
 
 /** A comma and a space is one delimiter, so that the space is not read into the password. */
 export const DELIMITERS = [', ', ',', '; ', ';', '\t', '|'];
+
+/** Stops an oversized file early, and leaves room for rows that are not logins. */
+const MAX_ROWS_PER_LOGIN = 2;
 
 const ROW_OPTIONS = {
   record_delimiter: ['\r\n', '\n', '\r'],
@@ -35,7 +39,8 @@ export function parseRows(
 ): string[][] {
   let lastRowLineCount = 0;
   try {
-    return parse(text, {
+    // The browser build's own string conversion needs about 20 bytes per character.
+    return parse(new TextEncoder().encode(text), {
       ...ROW_OPTIONS,
       // A file with spaces after its delimiters can omit them before a quote.
       delimiter: delimiter.endsWith(' ')
@@ -44,7 +49,8 @@ export function parseRows(
       // A quote inside an unquoted value is literal. LastPass writes these.
       relax_quotes: true,
       raw: true,
-      on_record: (result, {lines}) => {
+      on_record: (result, {lines, records}) => {
+        assertLoginCount(records / MAX_ROWS_PER_LOGIN);
         const {record, raw} = result as unknown as RawRecord;
         if (hasBrokenQuotedValue(record, raw)) {
           throw createQuoteError(firstLineNumber + lastRowLineCount);

@@ -1,9 +1,11 @@
 import * as v from 'valibot';
-import {timestampSchema} from '../../../core/records';
+import {countSchema, timestampSchema} from '../../../core/records';
 
 /** Describes the cached catalogue, whose records are in `AppData.breaches`. */
 export const catalogueStatusSchema = v.object({
   isComplete: v.boolean(),
+  /** The number of records in the catalogue that `etag` identifies. */
+  breachCount: v.optional(countSchema),
   etag: v.optional(v.string()),
   /** When this phone last received a valid reply. */
   fetchedAt: v.optional(timestampSchema),

@@ -1,13 +1,19 @@
-import {current} from 'immer';
+import {current, isDraft} from 'immer';
 import {getCanonicalDomain} from '../../../core/domainNames';
 import type {AppData} from '../appData';
 import type {WatchedSite} from '../records';
+import {parseBreachRefId} from '../tasks/breachRefId';
+import {removeTask} from '../tasks/taskRecord';
 import {getBreachIndex} from './breachIndex';
 
-export type NewSite = Pick<
-  WatchedSite,
-  'id' | 'domain' | 'label' | 'signInMethod'
->;
+export type SiteIdentity = Pick<WatchedSite, 'domain' | 'label'>;
+
+type NewSite = Pick<WatchedSite, 'id' | 'domain' | 'label' | 'signInMethod'>;
+
+/** Iterating over a draft would create a proxy for every record. */
+function getSnapshot<Collection>(collection: Collection): Collection {
+  return isDraft(collection) ? current(collection) : collection;
+}
 
 /** `domain` may be a URL, a subdomain or an alias. */
 export function findWatchedSite(
@@ -21,10 +27,7 @@ export function findWatchedSite(
 }
 
 /** Identifies a site by its canonical domain or, without one, by its label. */
-export function getSiteKey({
-  domain,
-  label,
-}: Pick<WatchedSite, 'domain' | 'label'>): string {
+export function getSiteKey({domain, label}: SiteIdentity): string {
   return domain === '' ? `label:${label.toLowerCase()}` : domain;
 }
 
@@ -34,13 +37,14 @@ export function addWatchedSite(
   {id, domain, label, signInMethod}: NewSite,
   now: Date,
 ): void {
-  const {sites, breaches} = current(draft);
+  const sites = getSnapshot(draft.sites);
   const site = {domain: getCanonicalDomain(domain) ?? '', label: label.trim()};
   const key = getSiteKey(site);
   if (Object.values(sites).some(other => getSiteKey(other) === key)) {
     return;
   }
-  const knownBreaches = getBreachIndex(breaches).get(site.domain) ?? [];
+  const knownBreaches =
+    getBreachIndex(getSnapshot(draft.breaches)).get(site.domain) ?? [];
   draft.sites[id] = {
     id,
     ...site,
@@ -49,4 +53,20 @@ export function addWatchedSite(
     seenBreachIds: knownBreaches.map(breach => breach.id),
     signInMethod,
   };
+}
+
+/** Also deletes the site's alerts and tasks. Its breaches stay, because email results share them. */
+export function deleteWatchedSite(draft: AppData, siteId: string): void {
+  for (const alert of Object.values(getSnapshot(draft.alerts))) {
+    if (alert.siteId === siteId) {
+      delete draft.alerts[alert.id];
+    }
+  }
+  for (const {id, area, refId} of Object.values(getSnapshot(draft.tasks))) {
+    if (area === 'site' && parseBreachRefId(refId).ownerId === siteId) {
+      delete draft.tasks[id];
+    }
+  }
+  removeTask(draft, {area: 'mfa', refId: siteId});
+  delete draft.sites[siteId];
 }

@@ -1,0 +1,77 @@
+import type {AppData} from '../appData';
+import type {Breach} from '../records';
+
+const MAXIMUM_AGE_MS = 48 * 60 * 60 * 1000;
+
+/** Only a `current` catalogue supports the status "No known breaches". */
+export type CatalogueState = 'missing' | 'incomplete' | 'stale' | 'current';
+
+type CatalogueData = Pick<AppData, 'catalogue' | 'breaches'>;
+
+type CatalogueUpdate = {
+  /** Absent when the cached catalogue is unchanged. */
+  content?: {breaches: Breach[]; isComplete: boolean};
+  etag?: string;
+  refreshedAt?: string;
+};
+
+/** True when stored records were quarantined as unreadable. */
+function hasMissingRecords({catalogue, breaches}: CatalogueData): boolean {
+  return Object.keys(breaches).length < (catalogue.breachCount ?? 0);
+}
+
+/** Returns undefined when the whole catalogue must be downloaded. */
+export function getCachedEtag(data: CatalogueData): string | undefined {
+  return hasMissingRecords(data) ? undefined : data.catalogue.etag;
+}
+
+/** False for an unparsable `timestamp`, and for one far in the future after a clock change. */
+function isRecent(timestamp: string, now: Date): boolean {
+  return Math.abs(now.getTime() - Date.parse(timestamp)) <= MAXIMUM_AGE_MS;
+}
+
+export function getCatalogueState(
+  data: CatalogueData,
+  now: Date,
+): CatalogueState {
+  const {isComplete, fetchedAt, refreshedAt} = data.catalogue;
+  if (fetchedAt === undefined) {
+    return 'missing';
+  }
+  if (!isComplete || hasMissingRecords(data)) {
+    return 'incomplete';
+  }
+  return isRecent(fetchedAt, now) && isRecent(refreshedAt ?? fetchedAt, now)
+    ? 'current'
+    : 'stale';
+}
+
+/** Both sides were parsed by `breachSchema`, so their keys have the same order. */
+export function getChangedBreaches(
+  cachedBreaches: AppData['breaches'],
+  receivedBreaches: Breach[],
+): Breach[] {
+  return receivedBreaches.filter(
+    breach =>
+      JSON.stringify(breach) !== JSON.stringify(cachedBreaches[breach.id]),
+  );
+}
+
+/** Never deletes a breach, because email results and tasks refer to them. */
+export function saveCatalogue(
+  draft: AppData,
+  {content, etag, refreshedAt}: CatalogueUpdate,
+  changedBreaches: Breach[],
+  now: Date,
+): void {
+  for (const breach of changedBreaches) {
+    draft.breaches[breach.id] = breach;
+  }
+  draft.catalogue = {
+    isComplete: content?.isComplete ?? draft.catalogue.isComplete,
+    breachCount: content?.breaches.length ?? draft.catalogue.breachCount,
+    etag,
+    fetchedAt: now.toISOString(),
+    refreshedAt: refreshedAt ?? draft.catalogue.refreshedAt,
+  };
+}

@@ -1,0 +1,60 @@
+import {getCanonicalDomain} from '../../../core/domainNames';
+import {
+  createSearchKey,
+  type DirectoryEntry,
+  type SiteDirectory,
+} from './siteDirectory';
+import type {SiteIdentity} from './watchedSites';
+
+const MAXIMUM_RESULT_COUNT = 20;
+const URL_PREFIX = /^(https?:\/\/)?(www\.)?/i;
+
+/** Resolves a URL, domain, alias or known name. Any other text becomes a label with an empty `domain`. */
+export function resolveSiteInput(
+  directory: SiteDirectory,
+  text: string,
+): SiteIdentity {
+  const domain = getCanonicalDomain(text);
+  if (domain !== null) {
+    return {domain, label: directory.get(domain)?.label ?? domain};
+  }
+  const key = createSearchKey(text);
+  const entry = [...directory.values()].find(({keys}) => keys.includes(key));
+  return entry
+    ? {domain: entry.domain, label: entry.label}
+    : {domain: '', label: text.trim().replace(/\s+/g, ' ')};
+}
+
+/** Matches only at the start of a word, so "nival" does not find Carnival. */
+function findPrefixMatches(
+  directory: SiteDirectory,
+  text: string,
+): DirectoryEntry[] {
+  const prefix = createSearchKey(text.trim().replace(URL_PREFIX, ''));
+  if (prefix === '') {
+    return [];
+  }
+  const hasPrefix = (key: string): boolean => key.startsWith(prefix);
+  const entries = [...directory.values()];
+  return [
+    ...new Set([
+      ...entries.filter(entry => entry.keys.some(hasPrefix)),
+      ...entries.filter(entry => entry.wordKeys.some(hasPrefix)),
+    ]),
+  ];
+}
+
+/** Always includes what `text` resolves to: first if it has a domain, otherwise last. */
+export function searchSites(
+  directory: SiteDirectory,
+  text: string,
+): SiteIdentity[] {
+  const resolvedSite = resolveSiteInput(directory, text);
+  const matches = findPrefixMatches(directory, text)
+    .filter(entry => entry.domain !== resolvedSite.domain)
+    .slice(0, MAXIMUM_RESULT_COUNT - 1)
+    .map(({domain, label}) => ({domain, label}));
+  return resolvedSite.domain === ''
+    ? [...matches, resolvedSite]
+    : [resolvedSite, ...matches];
+}

@@ -42,8 +42,13 @@ function printAddresses(): void {
 `);
 }
 
+/** One failure stops all. Metro exits with status 0 when the project already has one running. */
 function startProcesses(): Promise<unknown> {
-  const ports = {SERVER_PORT: serverPort, MOCK_PORT: mockPort};
+  const ports = {
+    SERVER_PORT: serverPort,
+    MOCK_PORT: mockPort,
+    PREVIEW_PORT: previewPort,
+  };
   return concurrently(
     [
       {name: 'mock', command: 'tsx dev/mock-server/main.ts', env: ports},
@@ -58,12 +63,12 @@ function startProcesses(): Promise<unknown> {
       },
       {
         name: 'preview',
-        command: `vite --config dev/preview/vite.config.mjs --host 127.0.0.1 --port ${previewPort} --strictPort`,
+        command: 'vite --config dev/preview/vite.config.mjs',
         env: ports,
       },
     ],
     {
-      killOthersOn: ['failure', 'success'],
+      killOthersOn: ['failure'],
       padPrefix: true,
       prefixColors: ['auto'],
     },

@@ -7,6 +7,7 @@ import sampleData from './sampleData.json';
 type Schemas = components['schemas'];
 
 const HOUR_MS = 60 * 60 * 1000;
+const WEEK_MS = 7 * 24 * HOUR_MS;
 const SAMPLES_UPDATED_AT = '2026-01-01T00:00:00.000Z';
 
 const BREACH_IDS_BY_HASH = new Map(
@@ -35,26 +36,35 @@ function getCatalogue({
 }
 
 /** Never "safe", because the text is not analysed. */
-const SCAM_RESPONSE = {
+const SCAM_RESPONSE: Schemas['ScamResponse'] = {
   verdict: 'suspicious',
+  isConclusive: false,
   reasons: ['This is a sample verdict. The message was not analysed.'],
   category: 'other',
   signals: [],
 };
 
-const ADVISOR_RESPONSE = {
+const ADVISOR_QUOTA: Schemas['AdvisorQuota'] = {
+  questionLimit: 150,
+  remainingQuestionCount: 149,
+};
+
+const ADVISOR_RESPONSE: Schemas['AdvisorResponse'] = {
   answer:
     'This is a sample answer. Change the password on that site first, then turn on two-factor sign-in.',
   answerSource: 'knowledge_base',
   isRefusal: false,
-  remainingQuestionCount: 29,
+  remainingQuestionCount: ADVISOR_QUOTA.remainingQuestionCount,
 };
 
-function createAccessToken(grantType: string): object {
+function createAccessToken(grantType: string): Schemas['AccessTokenResponse'] {
+  const planEndsAt = new Date(Date.now() + WEEK_MS).toISOString();
   return {
     accessToken: 'mock-access-token',
     tier: grantType === 'free' ? 'free' : 'premium',
     expiresAt: new Date(Date.now() + HOUR_MS).toISOString(),
+    entitlementExpiresAt: grantType === 'free' ? undefined : planEndsAt,
+    trialEndsAt: grantType === 'trial' ? planEndsAt : undefined,
   };
 }
 
@@ -86,6 +96,11 @@ export function createBackendRoutes(state: MockState): Route[] {
       method: 'POST',
       path: /^\/advisor$/,
       handle: () => createJsonResponse(ADVISOR_RESPONSE),
+    },
+    {
+      method: 'GET',
+      path: /^\/advisor\/quota$/,
+      handle: () => createJsonResponse(ADVISOR_QUOTA),
     },
     {
       method: 'POST',

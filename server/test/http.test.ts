@@ -33,6 +33,17 @@ describe('responses', () => {
     ]);
   });
 
+  test('a malformed URL gives 400 without being quoted', async () => {
+    const {http} = await harness.startApplication();
+
+    const response = await http.get('/%zz');
+
+    expect([response.status, response.body]).toEqual([
+      400,
+      {code: 'invalid_request', message: 'The URL is malformed.'},
+    ]);
+  });
+
   test.each([
     [
       'malformed JSON',

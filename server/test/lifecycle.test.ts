@@ -1,4 +1,5 @@
 import {afterEach, beforeEach, describe, expect, test} from 'vitest';
+import {createDatabaseIfMissing} from '../dev/local-database.js';
 import {Database} from '../src/database/database.js';
 import {
   getBreachIds,
@@ -61,6 +62,12 @@ describe('while the database is down', () => {
     expect(getBreachIds(await lookUpAddress(application, ANN))).toEqual([
       'Adobe',
     ]);
+  });
+
+  test('the development set-up fails with one line that names DATABASE_URL', async () => {
+    await expect(createDatabaseIfMissing(proxy.databaseUrl)).rejects.toThrow(
+      /^.*DATABASE_URL.*$/,
+    );
   });
 
   test('a new server refuses to start and names DATABASE_URL', async () => {

@@ -1,5 +1,6 @@
 import {Logger} from '@nestjs/common';
 import {FastifyAdapter} from '@nestjs/platform-fastify';
+import type {FastifyReply} from 'fastify';
 import type {Configuration} from '../configuration/configuration.js';
 
 const KIBIBYTE = 1024;
@@ -20,6 +21,16 @@ export function createHttpAdapter({
   const adapter = new FastifyAdapter({
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    // The router rejects a malformed URL before Nest's exception filter can see it.
+    frameworkErrors: (
+      _error: unknown,
+      _request: unknown,
+      reply: FastifyReply,
+    ) => {
+      void reply
+        .status(400)
+        .send({code: 'invalid_request', message: 'The URL is malformed.'});
+    },
     trustProxy: trustedProxies.length > 0 && trustedProxies,
   });
   const fastify = adapter.getInstance();

@@ -27,6 +27,9 @@ async function lockDataDirectory(
   try {
     return await lock(dataDirectory);
   } catch (cause) {
+    if ((cause as NodeJS.ErrnoException).code !== 'ELOCKED') {
+      throw cause;
+    }
     throw new Error(
       'Porchlight is already open. If it just stopped, try again in 10 seconds.',
       {cause},

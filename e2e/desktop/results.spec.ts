@@ -50,6 +50,18 @@ test.describe('after a scan', () => {
     await expect(companion.getAccounts()).toHaveText([/example-shop.*Fixed/]);
   });
 
+  test('"Next account" follows a fix with the worst open account', async ({
+    companion,
+  }) => {
+    await companion.clickButton('Mark fixed');
+
+    await companion.clickButton('Next account');
+
+    await expect(
+      companion.page.getByRole('region', {name: 'quiz-corner.test'}),
+    ).toBeFocused();
+  });
+
   test('a rescan with a new password marks the account fixed', async ({
     companion,
   }) => {

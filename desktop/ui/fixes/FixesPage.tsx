@@ -37,7 +37,7 @@ export function FixesPage({
         title="Freezes and fixes"
         subtitle={`Updated from your phone ${formatTimestamp(pairing.lastReceivedAt)}`}
       />
-      <div className="grid items-start gap-3 lg:grid-cols-2">
+      <div className="grid gap-3 lg:grid-cols-2">
         <FreezeList freezes={pairing.freezes} />
         <TaskCounts counts={pairing.taskCounts} />
       </div>

@@ -40,7 +40,7 @@ function FreezeRow(status: BureauStatus): ReactElement {
   const edit = useMutation({mutationFn: setFreeze});
   const Icon = STATE_ICONS[state];
   return (
-    <li className="space-y-2 py-3.5">
+    <li className="space-y-2 py-5">
       <label className="flex cursor-pointer items-center gap-3">
         <IconTile tone={state === 'frozen' ? 'success' : 'warning'}>
           <Icon />
@@ -84,7 +84,7 @@ export function FreezeList({freezes}: {freezes: CreditFreeze[]}): ReactElement {
   });
   const frozenCount = statuses.filter(({state}) => state === 'frozen').length;
   return (
-    <section className="card p-6">
+    <section className="card flex flex-col p-6">
       <p className="text-secondary font-semibold text-muted">Credit freeze</p>
       <h2 className="text-heading font-bold">
         {frozenCount} of {BUREAUS.length} frozen
@@ -105,7 +105,7 @@ export function FreezeList({freezes}: {freezes: CreditFreeze[]}): ReactElement {
           <FreezeRow key={status.bureau} {...status} />
         ))}
       </ul>
-      <p className="mt-2 rounded-icon bg-background p-3 text-secondary text-muted">
+      <p className="mt-auto rounded-icon bg-background p-3 text-secondary text-muted">
         Ticking a box only records what you did at the bureau. The steps to
         freeze are on your phone.
       </p>

@@ -42,7 +42,7 @@ export function Welcome({status}: {status: CompanionStatus}): ReactElement {
           </Button>
         )}
       </PageHeader>
-      <div className="grid gap-3 lg:grid-cols-[6fr_5fr]">
+      <div className="grid flex-1 gap-3 lg:grid-cols-[6fr_5fr]">
         <ExportInstructions />
         <section className="flex flex-col items-center justify-center gap-5 rounded-card border-2 border-dashed bg-surface p-6 text-center">
           <Illustration icon={FileKey} />

@@ -13,7 +13,7 @@ import {SyncFacts} from './SyncFacts';
 
 const PAIRING_STEPS = [
   'Open Porchlight on your phone.',
-  'Go to Checks, then Password findings, and get a pairing code.',
+  'In Checks, open Password findings to get a code.',
   'Type the code below. Capitals and dashes don’t matter.',
 ];
 

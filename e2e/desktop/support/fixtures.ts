@@ -50,7 +50,6 @@ async function createProfile(
   );
 }
 
-/* eslint-disable no-empty-pattern -- Playwright requires a destructuring pattern. */
 export const test = baseTest.extend<
   TestFixtures,
   {companionPageDirectory: string}

@@ -1,9 +1,7 @@
-import {useMutation} from '@tanstack/react-query';
-import {Check, ExternalLink, Undo2} from 'lucide-react';
+import {useRef} from 'react';
 import type {ReactElement} from 'react';
-import {Button} from '../../components/Button';
-import {InlineError, SAVE_ERROR_TEXT} from '../../components/InlineError';
-import {openLink, setAccountFixed} from '../../launcher/requests';
+import {NumberedSteps} from '../../components/NumberedSteps';
+import {AccountActions} from './AccountActions';
 import {AccountReasons} from './AccountReasons';
 import {isOpen} from './accountRows';
 import type {AccountRow} from './accountRows';
@@ -15,80 +13,78 @@ type AccountDetailProps = {
   onSelect: (id: string) => void;
 };
 
+function getFixSteps({changePasswordUrl}: AccountRow): string[] {
+  return [
+    changePasswordUrl
+      ? 'Open the site and set a new password.'
+      : 'Set a new password where you sign in.',
+    'Save it in your password manager.',
+  ];
+}
+
+function getGroupRows(row: AccountRow, rows: AccountRow[]): AccountRow[] {
+  return row.reuseGroupId
+    ? rows.filter(
+        other => other.reuseGroupId === row.reuseGroupId && other !== row,
+      )
+    : [];
+}
+
 export function AccountDetail({
   row,
   rows,
   isSample,
   onSelect,
 }: AccountDetailProps): ReactElement {
-  const edit = useMutation({mutationFn: setAccountFixed});
-  const link = useMutation({mutationFn: openLink});
-  const {changePasswordUrl} = row;
-  const isRowOpen = isOpen(row);
-  const groupRows = rows.filter(
-    other =>
-      row.reuseGroupId &&
-      other.reuseGroupId === row.reuseGroupId &&
-      other !== row,
-  );
+  const section = useRef<HTMLElement>(null);
 
-  function toggleFixed(): void {
-    // Pins the selection, so that the account stays here when it leaves the filtered list.
-    onSelect(row.id);
-    edit.mutate({accountId: row.id, fixed: isRowOpen});
+  /** The clicked button disappears with its account, so the focus moves to the pane. */
+  function selectAccount(id: string): void {
+    if (id !== row.id) {
+      section.current?.focus();
+    }
+    onSelect(id);
   }
 
   return (
     <section
-      aria-label="Selected account"
-      className="card flex shrink-0 flex-col gap-4 p-5 lg:w-[40%]">
-      <div className="break-words border-b pb-3">
-        <h2 className="text-heading font-bold">{row.name}</h2>
-        <p className="text-secondary text-muted">
-          {row.username === null
-            ? 'Usernames aren’t saved. Scan again to see them.'
-            : row.username || 'No username'}
-        </p>
-      </div>
-      <AccountReasons
-        row={row}
-        groupRows={groupRows}
-        isSample={isSample}
-        onSelect={onSelect}
-      />
-      <div className="mt-auto space-y-2">
-        {isRowOpen && !changePasswordUrl && (
+      ref={section}
+      tabIndex={-1}
+      aria-label={`Details of ${row.name}`}
+      className="card flex shrink-0 flex-col lg:w-[40%]">
+      <div
+        key={row.id}
+        tabIndex={0}
+        className="grow space-y-4 overflow-y-auto rounded-t-card px-5 py-4 focus-visible:-outline-offset-2 lg:h-0">
+        <div className="break-words">
+          <h2 className="text-heading font-bold">{row.name}</h2>
           <p className="text-secondary text-muted">
-            Change it in the app or on the device where you use it.
+            {row.username === null
+              ? 'Usernames aren’t saved. Scan again to see them.'
+              : row.username || 'No username'}
           </p>
-        )}
-        {edit.isError && <InlineError>{SAVE_ERROR_TEXT}</InlineError>}
-        {link.isError && (
-          <InlineError>
-            Your browser didn’t open. Go to {row.name} yourself.
-          </InlineError>
-        )}
-        <div className="flex flex-wrap gap-2">
-          {isRowOpen && changePasswordUrl && (
-            <Button
-              icon={ExternalLink}
-              className="grow"
-              onClick={() => link.mutate(changePasswordUrl)}>
-              Change password
-            </Button>
-          )}
-          {(isRowOpen || row.status === 'fixed') && (
-            <Button
-              variant="soft"
-              icon={isRowOpen ? Check : Undo2}
-              className="grow"
-              isBusy={edit.isPending}
-              onClick={toggleFixed}>
-              {isRowOpen ? 'Mark fixed' : 'Reopen'}
-            </Button>
-          )}
         </div>
+        <AccountReasons
+          row={row}
+          groupRows={getGroupRows(row, rows)}
+          isSample={isSample}
+          onSelect={selectAccount}
+        />
+        {isOpen(row) && (
+          <div className="rounded-button bg-background p-3.5">
+            <h3 className="mb-2 text-secondary font-bold">What to do</h3>
+            <NumberedSteps steps={getFixSteps(row)} />
+          </div>
+        )}
       </div>
+      {(isOpen(row) || row.status === 'fixed') && (
+        <AccountActions
+          key={`actions-${row.id}`}
+          row={row}
+          nextOpenRow={rows.find(isOpen)}
+          onSelect={selectAccount}
+        />
+      )}
     </section>
   );
 }

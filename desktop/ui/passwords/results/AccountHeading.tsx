@@ -4,9 +4,11 @@ import {Pill} from '../../components/Pill';
 import type {AccountRow} from './accountRows';
 import {getStatusStyle} from './statusStyles';
 
-function describeAccount({username, reuseCount}: AccountRow): string {
-  const reuseText = reuseCount > 0 && `Used on ${reuseCount} accounts`;
-  return [username, reuseText].filter(Boolean).join(' · ');
+function describeAccount({username, reuseCount, status}: AccountRow): string {
+  const reuseText =
+    status !== 'fixed' && reuseCount > 0 && `Used on ${reuseCount} accounts`;
+  const fallbackText = status === 'breached' ? 'Found in a breach' : '';
+  return [username, reuseText].filter(Boolean).join(' · ') || fallbackText;
 }
 
 /** The initial stands in for the site's icon: fetching icons would disclose the account list. */

@@ -6,7 +6,7 @@ import {isOpen} from './accountRows';
 import type {AccountRow} from './accountRows';
 import {getStatusStyle, STATUS_STYLES} from './statusStyles';
 
-const MAX_GROUP_ROW_COUNT = 12;
+const MAX_GROUP_ROW_COUNT = 8;
 
 function Reason({
   style: {icon: Icon, tone},
@@ -49,8 +49,7 @@ export function AccountReasons({
         <Reason
           style={STATUS_STYLES.breached}
           title={`Seen ${formatCount(row.breachCount, 'time')} in breaches`}>
-          Criminals try leaked passwords first. Change this one to something
-          new.
+          Criminals try leaked passwords first.
         </Reason>
       )}
       {isOpen(row) && row.reuseCount > 0 && (

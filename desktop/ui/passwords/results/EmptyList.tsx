@@ -1,7 +1,7 @@
-import {ListFilter, Lock, Search} from 'lucide-react';
+import {FileKey, ListFilter, Lock, Search} from 'lucide-react';
 import type {ReactElement} from 'react';
 import {Button} from '../../components/Button';
-import {IconTile} from '../../components/IconTile';
+import {Illustration} from '../../components/Illustration';
 
 type EmptyListProps = {
   isSearching: boolean;
@@ -15,12 +15,12 @@ export function EmptyList({
   hasReport,
   onShowAll,
 }: EmptyListProps): ReactElement {
-  const FilterIcon = hasReport ? ListFilter : Lock;
   return (
-    <div className="flex h-full flex-col items-center justify-center gap-3 p-6 text-center">
-      <IconTile tone="accent">
-        {isSearching ? <Search /> : <FilterIcon />}
-      </IconTile>
+    <div className="flex flex-1 flex-col items-center justify-center gap-3 p-6 text-center">
+      <Illustration
+        icon={isSearching ? Search : ListFilter}
+        badges={[Lock, FileKey, Search]}
+      />
       <div role="status">
         <p className="font-semibold">
           {isSearching

@@ -1,4 +1,4 @@
-import {ScanSearch, Eraser} from 'lucide-react';
+import {Eraser, ScanSearch} from 'lucide-react';
 import {useMemo, useState} from 'react';
 import type {ReactElement} from 'react';
 import type {ScanSummary} from '../../../../core/sync/syncState';
@@ -90,7 +90,7 @@ export function Results({
             searchText={searchText}
             onSearchChange={text => changeQuery(filterName, text)}
           />
-          <div className="relative flex-1">
+          <div className="relative flex flex-1">
             {visibleRows.length > 0 ? (
               <AccountList
                 rows={visibleRows}
@@ -111,15 +111,19 @@ export function Results({
         </section>
         {selectedRow && (
           <AccountDetail
-            key={selectedRow.id}
             row={selectedRow}
             rows={rows}
             isSample={lastScan.isSample}
             onSelect={setSelectedId}
           />
         )}
+        {!selectedRow && rows.length > 0 && (
+          <p className="card hidden w-[40%] place-content-center text-secondary text-muted lg:grid">
+            An account’s details appear here.
+          </p>
+        )}
       </div>
-      <ScannedFiles files={report?.files ?? []} />
+      <ScannedFiles files={report?.files ?? []} isSample={lastScan.isSample} />
     </>
   );
 }

@@ -20,11 +20,18 @@ function describeFile({
   return `${name}: ${formatCount(loginCount, 'login')} from ${format}.${skippedText}`;
 }
 
-export function ScannedFiles({files}: {files: FileResult[]}): ReactElement {
+export function ScannedFiles({
+  files,
+  isSample,
+}: {
+  files: FileResult[];
+  isSample: boolean;
+}): ReactElement {
   return (
     <footer className="-mb-2 break-words px-1 text-label text-muted">
       {files.map(file => `${describeFile(file)} `)}
-      Breach data: Pwned Passwords, from Have I Been Pwned.
+      Breach data:{' '}
+      {isSample ? 'samples' : 'Pwned Passwords, from Have I Been Pwned'}.
     </footer>
   );
 }

@@ -10,7 +10,7 @@ import {countRows} from './filters';
 import type {FilterName} from './filters';
 import {Gauge} from './Gauge';
 import {STATUS_STYLES} from './statusStyles';
-import {getVerdict} from './verdict';
+import {formatBreachedCount, getVerdict} from './verdict';
 
 const TILE_FILTERS = ['breached', 'reused', 'unchecked'] as const;
 
@@ -32,10 +32,10 @@ export function Summary({
   const totalCount = openCount + fixedCount;
   const verdict = getVerdict({openCount, fixedCount}, lastScan);
   const VerdictIcon = verdict.isClean ? ShieldCheck : CircleHelp;
-  const tileCounts = {
-    breached: countRows(rows, 'breached'),
-    reused: countRows(rows, 'reused'),
-    unchecked: lastScan.uncheckedCount,
+  const tileValues = {
+    breached: formatBreachedCount(countRows(rows, 'breached'), lastScan),
+    reused: formatNumber(countRows(rows, 'reused')),
+    unchecked: formatNumber(lastScan.uncheckedCount),
   };
 
   return (
@@ -48,8 +48,9 @@ export function Summary({
             <span className="text-title font-extrabold leading-7">
               {formatNumber(fixedCount)}
             </span>
-            <span className="max-w-16 text-xs leading-[14px]">
-              of {formatNumber(totalCount)} fixed
+            <span className="text-label">of {formatNumber(totalCount)}</span>{' '}
+            <span className="absolute inset-x-0 bottom-1.5 text-label font-semibold">
+              fixed
             </span>
           </Gauge>
         ) : (
@@ -59,7 +60,7 @@ export function Summary({
         )}
         <div aria-live="polite" className="space-y-1">
           <h2 className="text-heading font-bold">{verdict.title}</h2>
-          <p className="text-secondary">{verdict.detail}</p>
+          <p className="text-balance text-secondary">{verdict.detail}</p>
         </div>
       </section>
       {TILE_FILTERS.map(name => {
@@ -78,8 +79,8 @@ export function Summary({
               <Icon />
             </IconTile>
             <span className="text-left">
-              <span className="block text-2xl font-extrabold">
-                {formatNumber(tileCounts[name])}
+              <span className="block text-heading font-extrabold">
+                {tileValues[name]}
               </span>{' '}
               <span className="block text-secondary font-semibold">
                 {label}

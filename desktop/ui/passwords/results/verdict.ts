@@ -15,7 +15,7 @@ export function getVerdict(
   if (openCount > 0) {
     return {
       title: `${formatCount(openCount, 'password')} to change`,
-      detail: 'Start at the top. Each one takes about 3 minutes.',
+      detail: 'Start at the top. The most urgent ones come first.',
       isClean: false,
     };
   }
@@ -44,4 +44,15 @@ export function getVerdict(
         detail: `We checked ${formatCount(loginCount, 'login')} for known breaches and reuse.`,
         isClean: true,
       };
+}
+
+/** After a partial or sample scan the count is only a lower bound, and zero would read as safe. */
+export function formatBreachedCount(
+  count: number,
+  {uncheckedCount, isSample}: ScanSummary,
+): string {
+  if (count === 0 && (uncheckedCount > 0 || isSample)) {
+    return 'Unknown';
+  }
+  return formatNumber(count) + (uncheckedCount > 0 ? '+' : '');
 }

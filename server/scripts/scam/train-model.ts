@@ -6,10 +6,10 @@ import type {WordingModel} from '../../src/scam/engine/classifier/score-wording.
 import {parseMessage} from '../../src/scam/engine/message/parse-message.js';
 import {AUTHORED_SOURCE_PREFIX, type Example, groupBy} from './datasets.js';
 
-const ITERATION_COUNT = 250;
-const LEARNING_RATE = 20;
+const ITERATION_COUNT = 120;
+const LEARNING_RATE = 50;
 const MOMENTUM = 0.9;
-const L2_PENALTY = 4e-5;
+const L2_PENALTY = 2e-5;
 /** A feature of one source only is more likely that source's boilerplate than a sign of intent. */
 const MIN_SOURCE_COUNT = 2;
 const MIN_MESSAGE_COUNT = 4;
@@ -32,9 +32,7 @@ export function createTrainingRows(examples: Example[]): TrainingRow[] {
     .filter(({label}) => label !== 'spam')
     .map(example => ({
       ...example,
-      features: [
-        ...extractFeatures(parseMessage(example.text).prose.text).keys(),
-      ],
+      features: [...extractFeatures(parseMessage(example.text).prose).keys()],
     }));
 }
 
@@ -52,22 +50,22 @@ function selectVocabulary(rows: TrainingRow[]): string[] {
     .sort();
 }
 
+function getWeightGroup({source, channel}: TrainingRow): string {
+  return `${source} ${channel}`;
+}
+
 /** A source counts by the square root of its size, and each class sums to one half. */
 function weighRows(rows: TrainingRow[]): {row: TrainingRow; weight: number}[] {
   return [...groupBy(rows, ({label}) => label).values()].flatMap(classRows => {
-    const weighted = [
-      ...groupBy(
-        classRows,
-        ({source, channel}) => `${source} ${channel}`,
-      ).values(),
-    ].flatMap(group =>
-      group.map(row => ({
-        row,
-        weight:
-          (row.source.startsWith(AUTHORED_SOURCE_PREFIX)
-            ? AUTHORED_WEIGHT
-            : 1) / Math.sqrt(group.length),
-      })),
+    const weighted = [...groupBy(classRows, getWeightGroup).values()].flatMap(
+      group =>
+        group.map(row => ({
+          row,
+          weight:
+            (row.source.startsWith(AUTHORED_SOURCE_PREFIX)
+              ? AUTHORED_WEIGHT
+              : 1) / Math.sqrt(group.length),
+        })),
     );
     const classWeight = weighted.reduce((sum, {weight}) => sum + weight, 0);
     return weighted.map(({row, weight}) => ({

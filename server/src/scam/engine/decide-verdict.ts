@@ -1,8 +1,9 @@
 import type {Category, Verdict} from './scam-analysis.js';
-import type {Finding} from './signals/finding.js';
+import {type Finding, sumWeights} from './signals/finding.js';
 
 const SUSPICIOUS_SCORE = 3;
 const SCAM_SCORE = 6;
+const STRONG_RISK_WEIGHT = 2;
 /** "Scam" needs explainable evidence of this weight, whatever the classifier says. */
 const MIN_SCAM_RISK_WEIGHT = 3.5;
 /** Signals about one link or one sender are correlated, so each group's sum is capped. */
@@ -12,10 +13,6 @@ export interface Evidence {
   risks: Finding[];
   reassurances: Finding[];
   wordingWeight: number;
-}
-
-function sumWeights(findings: Finding[]): number {
-  return findings.reduce((sum, {weight}) => sum + weight, 0);
 }
 
 function sumRiskWeights(risks: Finding[]): number {
@@ -42,10 +39,12 @@ export function decideVerdict({
   const isOverridden = risks.some(
     ({overridesReassurance}) => overridesReassurance,
   );
-  // Ordinary-sounding words around a demand for gift cards or a fake link must not excuse it.
-  const score = isOverridden
-    ? riskWeight + Math.max(wordingWeight, 0)
-    : riskWeight + wordingWeight + sumWeights(reassurances);
+  // Conversational scams are worded like ordinary chat, which must not cancel a strong signal.
+  const hasStrongRisk = risks.some(({weight}) => weight >= STRONG_RISK_WEIGHT);
+  const score =
+    riskWeight +
+    (hasStrongRisk ? Math.max(wordingWeight, 0) : wordingWeight) +
+    (isOverridden ? 0 : sumWeights(reassurances));
   if (score >= SCAM_SCORE && riskWeight >= MIN_SCAM_RISK_WEIGHT) {
     return 'scam';
   }

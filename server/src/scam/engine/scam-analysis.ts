@@ -85,6 +85,7 @@ export const SIGNAL_CODES = [
   'reassurance_official_phone',
   'reassurance_consistent_sender',
   'reassurance_code_delivery',
+  'reassurance_account_digits',
   'reassurance_no_strong_signs',
   'limitation_too_short',
   'limitation_language',

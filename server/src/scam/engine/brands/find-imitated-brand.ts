@@ -1,6 +1,10 @@
 import {domainToUnicode} from 'node:url';
 import {distance} from 'fastest-levenshtein';
-import {OFFICIAL_SOUNDING_WORDS} from '../domains/domain-lists.js';
+import {
+  OFFICIAL_SOUNDING_WORDS,
+  THROWAWAY_SUFFIXES,
+  UNCOMMON_SUFFIXES,
+} from '../domains/domain-lists.js';
 import type {Host} from '../domains/parse-host.js';
 import {foldToAscii} from '../message/fold-spelling.js';
 import {BRANDS} from './brand-index.js';
@@ -52,14 +56,20 @@ function isImitation(
   return isTypo || partSkeleton.includes(skeleton);
 }
 
+export interface Imitation {
+  brand: Brand;
+  /** False for a domain such as "walmartemail.com", which the brand could own without being listed. */
+  isBlatant: boolean;
+}
+
 /** Returns the brand whose name `host` borrows or misspells. `host` must not be an official one. */
-export function findImitatedBrand(host: Host): Brand | undefined {
+export function findImitatedBrand(host: Host): Imitation | undefined {
   const name = foldToAscii(domainToUnicode(host.hostname))
     .toLowerCase()
     .slice(0, -host.suffix.length - 1);
   const isDecorated =
     name.search(OFFICIAL_SOUNDING_WORDS) >= 0 ||
-    /[.-](?:com|us|id|pay)\b/.test(name);
+    /[.-](?:com|us|id|pay)\b/.test(host.hostname.replace(/\.com$/, ''));
   const parts = new Set([
     ...name.split(/[.-]/),
     ...name.replaceAll('-', '').split('.'),
@@ -70,7 +80,18 @@ export function findImitatedBrand(host: Host): Brand | undefined {
       isImitation(brandName, part, partSkeleton, isDecorated),
     );
     if (match) {
-      return match.brand;
+      const isPlainName = host.label.replaceAll('-', '').includes(match.name);
+      const isPlainSuffix =
+        !THROWAWAY_SUFFIXES.has(host.suffix) &&
+        !UNCOMMON_SUFFIXES.has(host.suffix);
+      const hasDecoratedLabel =
+        host.label.search(OFFICIAL_SOUNDING_WORDS) >= 0 ||
+        /\d/.test(host.label) ||
+        /^com\./.test(host.suffix);
+      return {
+        brand: match.brand,
+        isBlatant: !isPlainName || !isPlainSuffix || hasDecoratedLabel,
+      };
     }
   }
   return undefined;

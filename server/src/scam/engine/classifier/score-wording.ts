@@ -20,7 +20,7 @@ export function scoreWording(
   prose: MappedText,
   model: WordingModel,
 ): WordingScore {
-  const features = [...extractFeatures(prose.text)].map(([name, span]) => ({
+  const features = [...extractFeatures(prose)].map(([name, span]) => ({
     name,
     span,
     weight: model.weights.get(name) ?? 0,

@@ -39,7 +39,7 @@ export const MESSAGING_SERVICES = splitWords(`
   acuityscheduling.com as.me calendly.com toasttab.com clover.com servicetitan.com housecallpro.com
   getjobber.com appfolio.com rentcafe.com parentsquare.com remind.com signupgenius.com vbs.cm
   slktxt.io eztxt.net tatango.com mgage.com actblue.com winred.com safelinks.protection.outlook.com
-  urldefense.com doubleclick.net w3.org
+  doxy.me urldefense.com doubleclick.net w3.org
 `);
 
 export const FREE_MAILBOX_DOMAINS = new Set(
@@ -53,7 +53,7 @@ export const FREE_MAILBOX_DOMAINS = new Set(
 
 /** Suffixes that only a vetted institution can register under. */
 export const INSTITUTIONAL_SUFFIX =
-  /^(?:gov|mil|edu|(?:gov|nhs|gc)\.(?:uk|au|ca|in|ph|sg|nz)|(?:k12\.)?[a-z]{2}\.us)$/;
+  /^(?:gov|mil|edu|(?:gov|nhs|gc)\.(?:uk|au|ca|in|ph|sg|nz)|(?:k12\.)?[a-z]{2}\.us|bank|bank\.in)$/;
 
 /** Cheap suffixes that established businesses rarely send links to. */
 export const THROWAWAY_SUFFIXES = new Set(
@@ -61,7 +61,7 @@ export const THROWAWAY_SUFFIXES = new Set(
   top xyz icu cfd sbs cyou vip win xin bond buzz click rest monster quest lol mom cam cc tk ml ga cf
   gq pw ws su ru cn com.cn work loan bid date racing review stream download party trade men gdn
   autos beauty hair skin makeup boats homes motorcycles yachts lat pics fun wang ink ren ltd asia
-  zip mov cyou uno casa surf bar best fit cash help support my.id biz.id qpon christmas
+  cyou uno casa surf bar best fit cash help support my.id biz.id qpon christmas
 `),
 );
 
@@ -69,7 +69,7 @@ export const THROWAWAY_SUFFIXES = new Set(
 export const UNCOMMON_SUFFIXES = new Set(
   splitWords(`
   info biz online site website space store shop club live life world today link tech pro one cloud
-  digital services email center network icu page run red mobi name fyi sale us in tw
+  digital services email center network page run red mobi name fyi sale us
 `),
 );
 
@@ -79,7 +79,7 @@ export const WORD_LIKE_SUFFIXES = new Set(
   am as at be by do id im in is it me my no so to us ok ah ha pm st ur we up not new now you how one
   call love home free next here like play day got hot man mom dad fun run win live life work best
   help today date men meet talk read save buy pay open final free phone book care family house
-  money news plus rest show style team wow yes lol top final cool fast moi may no pls si ma da de la
+  money news plus rest show style team wow yes lol top cool fast moi may no pls si ma da de la
 `),
 );
 

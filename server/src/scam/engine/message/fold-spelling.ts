@@ -17,7 +17,7 @@ const STYLED_LETTER = /[\u{1d400}-\u{1d7cb}\uff21-\uff5a\u24b6-\u24e9]/u;
 const SUBSTITUTED_WORD =
   /^(?:[A-Za-z][a-z]*(?:[013]{1,2}[a-z]+){1,2}|[A-Z]+(?:0[A-Z]+){1,2}|[A-Z]?[a-z]+(?:I{1,2}[a-z]{0,8}){1,2})$/;
 /** Camel case such as "LinkedIn" or "AppleId". */
-const CAMEL_CASE_SUFFIX = /I(?:n|d|t|nfo|nsure|tem|ndia|sland)s?$/;
+const CAMEL_CASE_SUFFIX = /I(?:[nm][a-z]*|ds?|t|tems?|ssues?)$|lI$/;
 const SEPARATED_LETTERS = /(?<![\w.-])(?:[A-Za-z][.*_ -]){5,30}[A-Za-z](?!\w)/g;
 const SUBSTITUTES: Record<string, string> = {0: 'o', 1: 'l', 3: 'e', I: 'l'};
 const MIN_SUBSTITUTED_LENGTH = 4;

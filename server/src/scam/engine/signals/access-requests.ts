@@ -14,6 +14,7 @@ const detectCodeRequest = definePhraseSignal({
         /(?:reply|respond|text back) (?:back )?with (?:the|your|that) ~ (?:(?:verification|security|digit|one[- ]time) (?:code|pin|passcode)|otp|code ~ (?:received?|sent|texted))/,
         /(?:code|otp) ~ (?:by mistake|by accident|accidentally) ~~ (?:send|forward|share|text|give)/,
         /(?:send|sent|sending|text|texted) (?:you )?(?:a|the|my) (?:\S+ ){0,3}code ~~ (?:(?:send|read|text|forward|give) (?:it|that) (?:back|to me|to us|over)|tell me|(?:you are|you're|your) real)/,
+        /(?:get|got|receive|received) (?:a|the) (?:\S+ ){0,2}code ~~ (?:send|text|read|forward|give) (?:it|that) (?:to (?:me|us)|back|over)/,
         /(?:share|provide|read|give) (?:the|this|that) (?:\w+ )?(?:code|otp) (?:with|to) (?:me|us|our (?:fraud|security) \w+)/,
       ],
     },
@@ -37,7 +38,7 @@ const detectCredentialsRequest = definePhraseSignal({
       weight: 1.25,
       anyOf: [
         /(?:re-?)?(?:verify|validate|confirm|update|activate|unlock|restore|authenticate|secure|upgrade) (?:your |ur |my )(?:\w+ ){0,2}(?:account|acct|identity|login|credentials|access|mailbox|ownership)/,
-        /(?:log ?in|sign ?in|log ?on|click|tap|visit) ~ to (?:verify|validate|unlock|restore|re-?activate|regain|unblock)/,
+        /(?:log ?in|sign ?in|log ?on|click|tap|visit) ~ to (?:verify|validate|unlock|restore|re-?activate|regain|unblock|secure|rectify|resolve)/,
         /(?:verify|validate|re-?activate|unlock|restore) (?:now|here|account|access|immediately|yourself)/,
         /(?:update|complete|verify) (?:your |the )?(?:kyc|pan)/,
       ],
@@ -67,7 +68,7 @@ const detectPersonalDetailsRequest = definePhraseSignal({
       weight: 1.25,
       anyOf: [
         /(?:update|confirm|verify|provide|enter|re-?enter|submit|validate|correct|complete|fill (?:in|out)) (?:your |ur |the |a )?(?:\w+ ){0,2}(?:(?:billing|payment|card|bank|banking|personal|account|address|delivery|shipping) (?:info|information|details|method|address)|ssn|social security number|card number|medicare number|date of birth)/,
-        /(?:update|confirm|verify|validate|correct) (?:your|ur) (?:correct |full )?(?:address|details|information|info|billing|payment|records)/,
+        /(?:update|confirm|verify|validate|correct) (?:your|ur|the) (?:correct |full |right )?(?:address|details|information|info|billing|payment|records)/,
         /(?:send|provide|forward|reply with) ~ your (?:full names?|bank account|name,? (?:and )?address)/,
       ],
     },

@@ -32,18 +32,18 @@ const detectAccountProblem = definePhraseSignal({
     {
       weight: 1.25,
       anyOf: [
-        /(?:account|acct|a\/c|id|access|profile|wallet|membership|subscription|service|sim|page) ~ (?:suspend(?:ed)?|locked|block(?:ed)?|restricted|limited(?! time)|disabled?|de-?activated?|frozen|terminated|on hold|compromised|flagged|shut ?down)/,
+        /(?:account|acct|a\/c|id|access|profile|wallet|membership|subscription|service|sim|page) ~ (?:suspend(?:ed)?|locked|blocked|be block|restricted|limited(?! time)|disabled|de-?activated?|frozen|terminated|on hold|compromised|flagged|shut ?down)/,
         /(?:suspend(?:ed)?|lock(?:ed)?|block(?:ed)?|restrict(?:ed)?|limited|disabled?|de-?activated?|terminated?|hold on) (?:access to )?your (?:\w+ ){0,2}(?:account|access|id|wallet|membership)/,
-        /(?:unusual|suspicious|unauthori[sz]ed|irregular|abnormal) (?:activit(?:y|ies)|log-? ?ins?|sign-? ?ins?|access|attempts?)/,
+        /(?:unusual|suspicious|unauthori[sz]ed|irregular|abnormal|unrecogni[sz]ed) (?:activit(?:y|ies)|log-? ?ins?|sign-? ?ins?|access|attempts?)/,
         /(?:payment|billing|renewal) (?:\w+ ){0,3}(?:failed|declined|unsuccessful|problem|issue|error)/,
         /(?:unable to|could ?not|couldn'?t|cannot|can'?t|failed to|trouble with|problem with|issue with) (?:\w+ ){0,3}(?:payment|billing|renew|your (?:account|information))/,
         /(?:storage|cloud|icloud) ~ (?:full|limit|expired?|exceeded)|(?:photos|videos|files) ~ (?:deleted|removed|lost|at risk)/,
-        /(?:page|account|content) ~ violat(?:ed|es|ing|ion)/,
+        /(?:page|account|content) ~ (?:violat(?:ed|es|ing|ion)|infring(?:es|ement)|scheduled for (?:removal|deletion))/,
         /(?:subscription|membership|protection|licen[sc]e) (?:has |is )?expired/,
       ],
     },
     {
-      weight: 0.5,
+      weight: 0.75,
       anyOf: [
         /(?:log-? ?in|sign(?:ed)?-? ?in|logged in|device|password) ~~ (?:not you|wasn'?t you|did(?: not|n'?t) (?:request|do|make))/,
       ],
@@ -61,11 +61,11 @@ const detectMailboxProblem = definePhraseSignal({
     {
       weight: 2,
       anyOf: [
-        /(?:mail ?box|webmail|e-?mail account|mail account) ~ (?:full|quota|exceeded|upgraded?|expire[sd]?|de-?activat(?:ed|ion)|shut ?down|closed|suspended|re-?validat(?:e|ion))/,
+        /(?:e-?mail|mail) (?:quota|password) ~ (?:expire[sd]?|exceeded|validation)|validate (?:your )?e-?mail|(?:mail ?box|web ?mail|e-?mail account|mail account) ~ (?:full|quota|exceeded|upgraded?|expire[sd]?|de-?activat(?:ed|ion)|shut ?down|closed|suspended|re-?validat(?:e|ion))/,
         /(?:upgrade|validate|re-?validate|verify) your (?:mail ?box|webmail|e-?mail account)/,
         /(?:pending|undelivered|held|quarantined|incoming) (?:incoming )?(?:e-?mails|mails|messages) ~~ (?:release|retrieve|recover|restore|click|review)/,
         /(?:keep|retain|continue (?:with|using)) (?:the |your |my )?(?:same|current) password/,
-        /password ~ (?:expires|will expire|is set to expire|has expired) (?:today|in (?:24|48) ?h\w*)/,
+        /password ~ (?:expires|will expire|is set to expire|has expired) (?:today|in (?:24|48) ?h\w{0,4}|in [1-4] days?)/,
       ],
       unless:
         /mailer-daemon|delivery status|could not be delivered to|undeliverable|smtp|password reset|reset your password/,
@@ -83,7 +83,7 @@ const detectSharedDocument = definePhraseSignal({
     {
       weight: 0.75,
       anyOf: [
-        /(?:shared|sent you|received|you have) ~ (?:secured? (?:document|file|message)|documents?|fax|voice ?mail|voice message|encrypted message)/,
+        /(?:shared|sent you|received|you have) ~ (?:(?:secured?|confidential|important) (?:document|file|message)|documents?|docs|fax|voice ?mail|voice message|encrypted message)/,
         /(?:is (?:this|that) you|you(?:'re| are)) in (?:this|the|these) (?:video|photo|picture)s?|look who (?:just )?died/,
       ],
     },
@@ -97,6 +97,24 @@ const detectInvoiceCallback = definePhraseSignal({
     'Fake bills get you on the phone, so check your real statement instead.',
   category: 'invoice_callback',
   rules: [
+    {
+      weight: 3,
+      minCueCount: 4,
+      requires: [
+        /_phone_/,
+        /cancel(?:lation)?|refund|dispute/,
+        /_amount_medium/,
+      ],
+      unless: /_link_|appointment|reservation|ending in/,
+      maxLength: 2000,
+      anyOf: [
+        /auto[- ]?(?:renew(?:al|ed)?|debit(?:ed)?)|renew(?:ed|al|s)|has been (?:charged|debited|deducted)|will be (?:charged|debited|deducted)/,
+        /_amount_medium/,
+        /cancel(?:lation)?|refund|dispute|did(?: not|n'?t) (?:make|authori[sz]e)/,
+        /(?:billing|support|help|cancellation|refund) (?:department|team|desk|line)|helpline|toll[- ]free|customer care/,
+        /within (?:24|12|48) ?h\w{0,4}|after \d\d hours|immediately|right away/,
+      ],
+    },
     {
       weight: 3.5,
       overridesReassurance: true,
@@ -121,7 +139,7 @@ const detectInvoiceCallback = definePhraseSignal({
         /order(?:ed)?|invoice|purchased?|renew(?:ed|al)?|subscription|charged|auto-?debit(?:ed)?|apple (?:pay|store)|paypal/,
       ],
       unless:
-        /(?:card|acct|account|a\/c|visa|mastercard) ~ (?:ending|ends)|x{1,12}\d{3,4}|back of your (?:\w+ )?card|appointment|reservation/,
+        /(?:card|acct|account|a\/c|visa|mastercard) ~ (?:ending|ends)|x{1,12}\d{3,4}|back of your (?:\w+ )?card|appointment|reservation|see you/,
     },
   ],
 });
@@ -134,6 +152,20 @@ const detectTechSupport = definePhraseSignal({
   category: 'tech_support',
   isLure: true,
   rules: [
+    {
+      weight: 2.25,
+      minCueCount: 3,
+      maxLength: 900,
+      requires: [
+        /virus(?:es)?|malware|trojans?|spyware|hackers?|hacked|infected|antivirus/,
+      ],
+      anyOf: [
+        /virus(?:es)?|malware|trojans?|spyware|hackers?|hacked|infected|threats? (?:detected|found)/,
+        /your (?:\w+ )?(?:computer|pc|device|phone|iphone|ip address|data|files)/,
+        /(?:call|contact|dial) ~ _phone_|technician|(?:scan|clean|remove|renew|protect) (?:it |them )?now/,
+        /expired|at risk|unprotected|warning|alert/,
+      ],
+    },
     {
       weight: 2.75,
       anyOf: [

@@ -16,7 +16,7 @@ import {PERSONAL_PRETEXT_DETECTORS} from './personal-pretexts.js';
 import type {SignalDetector} from './phrase-signal.js';
 import {PRESSURE_DETECTORS} from './pressure.js';
 import {REASSURANCE_DETECTORS} from './reassurances.js';
-import {SENDER_DETECTORS} from './sender-signals.js';
+import {detectUnverifiedSender, SENDER_DETECTORS} from './sender-signals.js';
 import {detectObfuscation} from './wording-signals.js';
 
 const RISK_DETECTORS: SignalDetector[] = [
@@ -60,10 +60,11 @@ export function detectRisks(message: Message): Finding[] {
     ...detectLinkRisks(message),
     ...runDetectors(RISK_DETECTORS, message),
   ];
-  const unverifiedLink = detectUnverifiedLink(message, findings);
-  return deduplicateFindings(
-    unverifiedLink ? [...findings, unverifiedLink] : findings,
-  );
+  const dependentFindings = [
+    detectUnverifiedLink(message, findings),
+    detectUnverifiedSender(message, findings),
+  ].filter(finding => finding !== undefined);
+  return deduplicateFindings([...findings, ...dependentFindings]);
 }
 
 export function detectReassurances(message: Message): Finding[] {

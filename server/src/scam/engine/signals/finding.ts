@@ -14,3 +14,7 @@ export interface Finding {
   /** No real sender writes this, so an official link or sender does not offset it. */
   overridesReassurance?: boolean;
 }
+
+export function sumWeights(findings: Finding[]): number {
+  return findings.reduce((sum, {weight}) => sum + weight, 0);
+}

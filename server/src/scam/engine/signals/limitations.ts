@@ -64,7 +64,7 @@ function isEnglish({prose}: Message, model: WordingModel): boolean {
   if (foreignWordCount >= 2 && foreignWordCount > englishWordCount) {
     return false;
   }
-  const stems = tokenizeProse(prose.text)
+  const stems = tokenizeProse(prose)
     .map(({stem}) => stem)
     .filter(stem => /^[a-z]{3}/.test(stem));
   const knownCount = stems.filter(stem => model.weights.has(stem)).length;

@@ -5,7 +5,7 @@ import type {Message} from '../message/parse-message.js';
 
 const SIGNATURE = /^\W{0,2}([a-z][a-z0-9&' .-]{2,40}?)(?::|\]| - )/;
 const GENERIC_SIGNATURE_WORD =
-  /^(?:alerts?|notice|urgent|final|security|secure|account|support|bank|delivery|package|parcel|postal|toll|tolls|services?|payment|customer|reminder|important|update|warning|fraud|billing|cloud|storage|rewards?|refund|online|the|your|mail|post)$/;
+  /^(?:alerts?|notice|urgent|final|security|secure|account|support|bank|delivery|package|parcel|postal|toll|tolls|parking|invoice|services?|payment|customer|reminder|important|update|warning|fraud|billing|cloud|storage|rewards?|refund|online|the|your|mail|post)$/;
 const MIN_NAME_LENGTH = 4;
 
 function containsName(host: Host, name: string): boolean {
@@ -23,13 +23,12 @@ function containsName(host: Host, name: string): boolean {
 
 /** Whether the domain of the From address carries the display name, as in "Oak Dental <hi@oakdental.com>". */
 export function isSenderNamedAfterDomain({headers: {from}}: Message): boolean {
-  if (!from?.host || FREE_MAILBOX_DOMAINS.has(from.host.domain)) {
+  if (!from?.host || FREE_MAILBOX_DOMAINS.has(from.host.hostname)) {
     return false;
   }
   const compactName = from.displayName.toLowerCase().replace(/[^a-z0-9]/g, '');
   return (
-    compactName === '' ||
-    compactName.includes(from.host.label) ||
+    compactName.includes(from.host.label.replaceAll('-', '')) ||
     containsName(from.host, from.displayName)
   );
 }
@@ -45,9 +44,9 @@ export function isSendersOwnLink(host: Host, message: Message): boolean {
       ({isInDisplayName}) => isInDisplayName,
     );
     return (
-      from.host.domain === host.domain &&
+      from.host.label === host.label &&
       !isImpersonating &&
-      isSenderNamedAfterDomain(message)
+      (from.displayName === '' || isSenderNamedAfterDomain(message))
     );
   }
   const signature = SIGNATURE.exec(message.prose.text)?.[1];

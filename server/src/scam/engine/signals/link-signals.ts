@@ -9,7 +9,7 @@ import {
 import {isRandomLabel} from '../domains/is-random-label.js';
 import type {Link} from '../message/extract-links.js';
 import type {Message} from '../message/parse-message.js';
-import type {Finding} from './finding.js';
+import {type Finding, sumWeights} from './finding.js';
 import {getUnverifiedLinks, isSendersOwnLink} from './link-ownership.js';
 
 type LinkRule = (
@@ -50,22 +50,26 @@ const checkIpAddress: LinkRule = ({host}) =>
     : undefined;
 
 const checkLookalike: LinkRule = ({host, type}) => {
-  const brand =
+  // On a shared host only the subdomain is the publisher's choice.
+  const chosenHost =
+    type === 'shared_host' ? {...host, suffix: host.domain} : host;
+  const imitation =
     (type === 'unknown' || type === 'shared_host') && !host.isIpAddress
-      ? findImitatedBrand(
-          type === 'shared_host' ? {...host, suffix: host.domain} : host,
-        )
+      ? findImitatedBrand(chosenHost)
       : undefined;
-  return (
-    brand && {
-      code: 'link_lookalike',
-      weight: 3.5,
-      overridesReassurance: true,
-      category: brand.category,
-      title: `The link isn't ${brand.name}`,
-      detail: `It only looks like the real address, which is ${brand.domains[0]}.`,
-    }
-  );
+  if (!imitation) {
+    return undefined;
+  }
+  const {brand, isBlatant} = imitation;
+  return {
+    code: 'link_lookalike',
+    weight: isBlatant ? 3.5 : 1.5,
+    category: brand.category,
+    title: isBlatant
+      ? `The link isn't ${brand.name}`
+      : `The link may not be ${brand.name}`,
+    detail: `It only looks like the real address, which is ${brand.domains[0]}.`,
+  };
 };
 
 const checkLabel: LinkRule = ({labelHost, host, type}) =>
@@ -76,7 +80,6 @@ const checkLabel: LinkRule = ({labelHost, host, type}) =>
     ? {
         code: 'link_label_mismatch',
         weight: 3.5,
-        overridesReassurance: true,
         title: "The link doesn't go where it says",
         detail: `It shows ${labelHost.domain} but opens ${host.domain}.`,
       }
@@ -183,9 +186,16 @@ const LINK_RULES = [
 /** Bounds the cost of the lookalike search. Further hosts still count as unverified. */
 const MAX_INSPECTED_HOST_COUNT = 40;
 
-/** Applies each rule to each distinct link that is not official. */
+function inspectLink(link: Link, message: Message): Finding[] {
+  return LINK_RULES.flatMap(rule => {
+    const finding = rule(link, message);
+    return finding ? [{...finding, matchedSubstrings: [link.sourceText]}] : [];
+  });
+}
+
+/** Returns the findings of the riskiest link. Adding up all links would condemn any long newsletter. */
 export function detectLinkRisks(message: Message): Finding[] {
-  const links = message.links.filter(link => link.type !== 'official');
+  const links = message.links.filter(({type}) => type !== 'official');
   const linksByKey = new Map(
     links.map(link => [
       `${link.labelHost?.domain} ${link.userinfo} ${link.host.hostname}`,
@@ -194,13 +204,11 @@ export function detectLinkRisks(message: Message): Finding[] {
   );
   return [...linksByKey.values()]
     .slice(0, MAX_INSPECTED_HOST_COUNT)
-    .flatMap(link =>
-      LINK_RULES.flatMap(rule => {
-        const finding = rule(link, message);
-        return finding
-          ? [{...finding, matchedSubstrings: [link.sourceText]}]
-          : [];
-      }),
+    .map(link => inspectLink(link, message))
+    .reduce(
+      (riskiest, findings) =>
+        sumWeights(findings) > sumWeights(riskiest) ? findings : riskiest,
+      [],
     );
 }
 
@@ -224,7 +232,8 @@ export function detectBrandMismatch(message: Message): Finding | undefined {
   }
   return {
     code: 'link_brand_mismatch',
-    weight: link.type === 'shortener' ? 1.25 : 2,
+    weight:
+      link.type === 'shortener' || (from && !claim.isInDisplayName) ? 1.25 : 2,
     category: brand.category,
     title: `The link isn't ${brand.name}`,
     detail: `The real address is ${brand.domains[0]}.`,
@@ -238,12 +247,14 @@ export function detectUnverifiedLink(
   findings: Finding[],
 ): Finding | undefined {
   const [link] = getUnverifiedLinks(message);
-  if (!link || !findings.some(({isLure}) => isLure)) {
+  const hasLure = findings.some(({isLure}) => isLure);
+  // Nearly every real email links to some third party.
+  if (!link || (!hasLure && message.headers.from)) {
     return undefined;
   }
   return {
     code: 'link_unverified',
-    weight: 1.25,
+    weight: hasLure ? 1.25 : 0.75,
     title: "We don't recognize the link",
     detail: `We can't confirm who is behind ${link.host.domain}.`,
     matchedSubstrings: [link.sourceText],

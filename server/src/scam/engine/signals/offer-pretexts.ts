@@ -9,6 +9,20 @@ const detectPrize = definePhraseSignal({
   rules: [
     {
       weight: 2.5,
+      minCueCount: 3,
+      maxLength: 1500,
+      unless: /no purchase necessary|terms apply|t&cs?|rates may apply|promo/,
+      anyOf: [
+        /congrat(?:s|z|ulations?)|lucky|winner|selected|chosen/,
+        /prizes?|rewards?|gift|giveaway|voucher|jackpot|raffle|sweepstakes|bonus/,
+        /claim|unclaimed|confirm (?:now|your|receipt|where)|confirmation needed/,
+        /survey|(?:few|\d|short|quick) questions|your opinion|loyalty program/,
+        /brand[- ]new|for free|absolutely free|100% free/,
+        /(?:supplies|stock|quantities) (?:is|are) (?:\w+ )?limited|only \d+ (?:left|remaining)|expires? (?:today|soon|tonight)|(?:second|2nd|final) attempt|trying to (?:reach|contact) you/,
+      ],
+    },
+    {
+      weight: 2.5,
       anyOf: [
         /(?<!if )(?:you|u)(?:'ve| have| just| has)? (?:just )?won(?!')/,
         /(?:you|u)(?:'re| are| were|'ve been| have been) (?:\w+ ){0,3}(?:winner|finalist)/,
@@ -31,7 +45,7 @@ const detectPrize = definePhraseSignal({
         /(?:free|brand[- ]new|win an?) (?:\w+ ){0,2}(?:iphone|ipad|macbook|airpods|dyson|yeti|stanley|ps5|tv|tool ?set|cooler|emergency kit)/,
         /points ~ (?:expire|expiring|about to expire) ~~ redeem/,
         /you(?:'ve| have)? (?:been|were) (?:specially |randomly )?(?:selected|chosen)/,
-        /(?:lucky|today'?s) (?:winner|customer|shopper|draw|day)|free spins/,
+        /(?:card|voucher|reward|gift) ~ unclaimed|(?:lucky|today'?s) (?:winner|customer|shopper|draw|day)|free spins/,
       ],
     },
   ],
@@ -45,7 +59,23 @@ const detectJobOffer = definePhraseSignal({
   isLure: true,
   rules: [
     {
+      weight: 3,
+      minCueCount: 3,
+      maxLength: 1500,
+      unless:
+        /your application|you applied|thanks for applying|job alert|unsubscribe/,
+      anyOf: [
+        /recruit(?:er|ers|ing|ment)|hiring|staffing|hr|job|position|vacanc(?:y|ies)|openings/,
+        /remote(?:ly)?|from home|online (?:job|work)|part[- ]time|flexible (?:\w+ )?(?:work|hours|schedule)|(?:spare|free) time/,
+        /(?:earn|make|paid|pays?|salary|income) ~ _amount_\w+|_amount_\w+ ?(?:\/|per |an? )?(?:hr|hour|day|daily|week|weekly|month|monthly)|extra (?:income|cash|money)|same[- ]day pay|paid (?:daily|the same day)/,
+        /no (?:experience|interview|skills)|free training|simple tasks?|\d\d (?:years (?:old|of age)|or older|and (?:over|older))|over 2\d/,
+        /your (?:resume|cv|profile|background)|whats ?app|telegram/,
+        /(?:are you|if you(?:'re| are)) (?:interested|open to)|interested\?|reply (?:yes|interested)/,
+      ],
+    },
+    {
       weight: 3.5,
+      maxLength: 1500,
       anyOf: [
         /_amount_\w+ ~ (?:(?:per|a|each|every) (?:day|week)|daily|weekly)|_amount_\w+ ?\/ ?(?:day|week)/,
         /(?:daily|weekly) (?:pay|salary|income|earnings?|wages?|commission)/,
@@ -60,7 +90,7 @@ const detectJobOffer = definePhraseSignal({
       weight: 3,
       anyOf: [
         /(?:paid|earn|money|commission) ~ (?:lik(?:e|ing)|rat(?:e|ing)|review(?:ing)?|watch(?:ing)?|boost(?:ing)?|optimi[sz](?:e|ing)) (?:\w+ )?(?:videos|products|hotels|apps|movies|posts|listings)/,
-        /(?:mystery|secret) shopper|(?:car|vehicle) wrap(?:ped|ping)? ~~ (?:paid|_amount_\w+)|wrap your (?:car|vehicle)|re-?ship(?:ping)? packages/,
+        /paid ~ to drive ~ (?:decal|sticker|wrap|logo)|(?:mystery|secret) shopper|(?:car|vehicle) wrap(?:ped|ping)? ~~ (?:paid|_amount_\w+)|wrap your (?:car|vehicle)|re-?ship(?:ping)? packages/,
         /help(?:ing)? ~ merchants ~ (?:data|visibility|ratings?|sales|reviews)/,
         /(?:send|mail) you a check ~~ (?:equipment|supplies|vendor)/,
         /(?:deposit|recharge|top up) ~~ (?:unlock|withdraw|complete) ~ (?:tasks?|commissions?|earnings)/,
@@ -87,6 +117,20 @@ const detectInvestment = definePhraseSignal({
   category: 'investment',
   isLure: true,
   rules: [
+    {
+      weight: 2.5,
+      minCueCount: 3,
+      maxLength: 900,
+      unless:
+        /past performance|may lose value|member (?:sipc|fdic)|(?:involves|subject to) risk/,
+      anyOf: [
+        /crypto(?:currency)?|bitcoin|btc|usdt|forex|stocks?|trading|binary options/,
+        /profits?|returns|roi|gains|earn(?:s|ed|ing|ings)?|payouts?|win rate/,
+        /\d{2,4}%|_amount_\w+ (?:a |per )?(?:day|daily|week|weekly)|\d{1,3}x/,
+        /group|mentor|professor|analyst|signals|experts?|vip|assistant|autopilot/,
+        /guaranteed?|no risk|risk[- ]free|spots? (?:left|remain)|join (?:for )?free|free to join/,
+      ],
+    },
     {
       weight: 3,
       anyOf: [
@@ -125,6 +169,23 @@ const detectAdvanceFee = definePhraseSignal({
   rules: [
     {
       weight: 3.5,
+      minCueCount: 4,
+      requires: [
+        /_amount_large|millions?|huge (?:sum|amount)/,
+        /i am|i'm|my|your funds?|beneficiary/,
+      ],
+      anyOf: [
+        /_amount_large|millions? (?:\w+ ){0,2}(?:dollars|pounds|euros)|huge (?:sum|amount)/,
+        /next of kin|inheritance|beneficiary|(?:my )?late (?:client|husband|father|mr)|deceased|widow|orphan|cancer/,
+        /(?:the|this|these|your|said) (?:funds?|money|sum)/,
+        /confidential(?:ity|ly)?|risk[- ]free|trustworthy|honest|god[- ]fearing|in good faith/,
+        /barrister|diplomat(?:ic)?|consignment|security company|central bank|united nations|ministry|foreign (?:partner|account)|attorney/,
+        /your (?:assistance|cooperation|share|full names?|(?:private )?(?:tele)?phone (?:and|&) fax|occupation)|\d\d ?% (?:of the|for you)/,
+        /(?:urgent|immediate|prompt) (?:reply|response)|get back to me|(?:as a|be) surpris(?:e|ed|ing)|dear (?:friend|beloved|sir)|compliments?/,
+      ],
+    },
+    {
+      weight: 3.5,
       anyOf: [
         /next of kin|inheritance|beneficiary|consignment|(?:late|deceased) (?:client|husband|father|customer)|foreign (?:partner|account)|barrister|(?:trunk|consignment) box(?:es)?|compensation fund|unclaimed (?:funds?|estate|policy)/,
         /(?:donat(?:e|ed|ing|ion)|giv(?:e|ing) away|lottery|powerball|mega millions) ~~ (?:to you|you (?:have been|were|are)|your (?:e-?mail|number|name))/,
@@ -132,7 +193,7 @@ const detectAdvanceFee = definePhraseSignal({
       ],
       requires: [
         /_amount_large|millions? (?:\w+ ){0,2}(?:dollars|pounds|euros)|million usd/,
-        /i|my/,
+        /i am|i'm|i have|i won|contact me|my/,
       ],
     },
     {

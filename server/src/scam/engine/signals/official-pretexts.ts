@@ -8,6 +8,13 @@ const detectParcelProblem = definePhraseSignal({
   isLure: true,
   rules: [
     {
+      weight: 0.5,
+      maxLength: 400,
+      anyOf: [
+        /(?:your|a|the) (?:\w+ )?(?:package|parcel|shipment) ~~ (?:confirm|update|verify|claim|schedule|arrange|settled?|fee|action|attention)/,
+      ],
+    },
+    {
       weight: 2.25,
       anyOf: [
         /(?:incomplete|incorrect|invalid|wrong|missing|unclear|insufficient|damaged) (?:\w+ ){0,2}(?:address|zip ?code|post ?code|(?:house|street) number)/,
@@ -21,13 +28,13 @@ const detectParcelProblem = definePhraseSignal({
     {
       weight: 1.25,
       anyOf: [
-        /(?:package|parcel|shipment|delivery|item|goods) ~ (?:on hold|held|suspended|stopped|detained|stuck|undeliverable|unclaimed|pending|awaiting|failed|(?:cannot|can'?t|could ?not|couldn'?t|unable to) be (?:delivered|shipped))/,
+        /(?:package|parcel|shipment|delivery|item|goods) ~ (?:on hold|held|suspended|stopped|blocked|sent back|detained|stuck|undeliverable|unclaimed|pending|awaiting|failed|(?:cannot|can'?t|could ?not|couldn'?t|unable to) be (?:delivered|shipped))/,
         /(?:unable to|could ?not|couldn'?t|cannot|failed to|tried to|attempted to) (?:deliver|complete (?:the |your )?delivery)/,
         /(?:failed|missed|unsuccessful|attempted) (?:\w+ )?delivery|re-?deliver(?:y)?|(?:re-?schedule|rebook) ~ delivery/,
         /(?:found|have) (?:a|1|one) (?:\w+ )?(?:package|parcel) ~ (?:you|your name|from)/,
       ],
       unless:
-        /mailer-daemon|smtp|recipients?\W{1,3}_email_|mail (?:system|server|delivery)|your message/,
+        /mailer-daemon|smtp|recipients?\W{1,3}_email_|mail (?:system|server|delivery)|your message|these recipients/,
     },
   ],
 });
@@ -71,7 +78,7 @@ const detectGovernmentClaim = definePhraseSignal({
       anyOf: [
         /(?:eligible|qualify|entitled|claim|unclaimed|pending|owed|outstanding|due|receive) ~ (?:tax (?:refund|rebate|credit|return)|(?:inflation|energy|covid(?:-19)?) (?:relief|refund|rebate|payment|support)|economic impact payment|subsidy)/,
         /(?:tax|irs) (?:refund|rebate) ~ (?:pending|on hold|waiting|ready|approved|available|claim|expire)/,
-        /(?:back|unpaid|overdue) taxes|tax (?:debt|lien|evasion|fraud)/,
+        /(?:federal|government) grant|(?:back|unpaid|overdue) taxes|tax (?:debt|lien|evasion|fraud)/,
         /new (?:\w+ )?medicare card|(?:grocery|food|spending|flex) (?:allowance|card|benefit) ~~ (?:medicare|seniors?|qualify|claim)/,
       ],
     },

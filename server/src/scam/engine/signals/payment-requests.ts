@@ -14,6 +14,7 @@ const detectFeeRequest = definePhraseSignal({
         /(?:pay|cover|settle) (?:a |an |the )?(?:fee of )?_amount_small(?: \w+)? (?:fee|shipping|postage|for shipping)/,
         /(?:unpaid|outstanding|insufficient) (?:\w+ ){0,2}(?:postage|(?:shipping|customs|delivery) (?:fees?|charges?|duty))/,
         /(?:re-?delivery|customs|clearance|release|processing) (?:fee|charge|duty) ~ (?:required|due|must be paid|needed|owed|to (?:release|receive|claim))/,
+        /confirm the (?:settlement|payment) ~ _amount_small|payment of (?:customs|shipping|delivery)/,
         /(?:just|only) (?:pay|cover) (?:for |the )?(?:shipping|postage|s&h)/,
       ],
     },
@@ -116,7 +117,7 @@ const detectCryptoRequest = definePhraseSignal({
       weight: 2,
       anyOf: [
         /(?:connect|verify|validate|sync|migrate|restore|re-?activate) your (?:\w+ )?wallet/,
-        /(?:claim|eligible) ~ (?:airdrop|tokens|nft)/,
+        /(?:claim|eligible|qualif(?:y|ies)) ~ (?:airdrop|tokens|nft)/,
       ],
     },
   ],

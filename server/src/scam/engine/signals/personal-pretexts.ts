@@ -55,11 +55,11 @@ const detectFamilyEmergency = definePhraseSignal({
       weight: 3.25,
       maxLength: 900,
       anyOf: [
-        /in jail|arrested|bail|(?:car |an )accident|in (?:big )?trouble|kidnapped|we have your|been mugged|was robbed|stranded/,
+        /in jail|in custody|arrested|bail|(?:car |an )accident|in (?:big )?trouble|kidnapped|we have your|been mugged|was robbed|stranded/,
       ],
       requires: [
         /mom|mum|dad|grandma|grandpa|nana|granny|grandson|granddaughter|son|daughter|nephew|niece|it'?s me|my (?:wallet|bag|passport)/,
-        /_amount_\w+|money|bail|wire|cash|ransom|pay|loan/,
+        /_amount_\w+|money|bail|bond|wire|cash|ransom|pay|loan/,
       ],
     },
   ],
@@ -72,6 +72,23 @@ const detectSextortion = definePhraseSignal({
     "These threats are sent in bulk and are almost always a bluff, so don't pay.",
   category: 'sextortion',
   rules: [
+    {
+      weight: 5,
+      minCueCount: 4,
+      overridesReassurance: true,
+      requires: [
+        /_amount_\w+|\d ?(?:btc|bitcoins?)/,
+        /i (?:have|will|know|am)/,
+      ],
+      maxLength: 6000,
+      anyOf: [
+        /webcam|your camera|pegasus|spyware|trojan|malware|keylogger|hacked|access to your (?:devices?|e-?mail|accounts?)/,
+        /porn\w{0,8}|adult (?:web)?(?:sites?|videos?|content)|masturbat\w{0,3}|nudes?|naked|intimate|embarrassing|dirty|pervert/,
+        /(?:video|videos|recording|footage|clips?|photos) of you|recorded|split[- ]screen/,
+        /bitcoins?|btc|litecoin|monero|my (?:\w+ )?wallet/,
+        /your (?:\w+ )?(?:contacts|friends|family|relatives|colleagues|reputation)|my silence/,
+      ],
+    },
     {
       weight: 6,
       overridesReassurance: true,

@@ -7,6 +7,8 @@ interface PhraseRule {
   weight: number;
   /** At least one must match `Message.prose`. */
   anyOf: RegExp[];
+  /** How many of `anyOf` must match, for patterns that are weak cues on their own. The default is 1. */
+  minCueCount?: number;
   /** Each must also match somewhere. */
   requires?: RegExp[];
   /** The rule does not apply when this matches anywhere. */
@@ -75,7 +77,9 @@ export function definePhraseSignal({
   const compiledRules = rules
     .map(rule => ({
       ...rule,
-      pattern: compilePhrases(rule.anyOf),
+      cuePatterns: rule.minCueCount
+        ? rule.anyOf.map(cue => compilePhrases([cue]))
+        : [compilePhrases(rule.anyOf)],
       requiredPatterns: (rule.requires ?? []).map(pattern =>
         compilePhrases([pattern]),
       ),
@@ -86,12 +90,17 @@ export function definePhraseSignal({
   return message => {
     const {text} = message.prose;
     for (const rule of compiledRules) {
-      const matchedSubstrings =
-        text.length > (rule.maxLength ?? Infinity)
-          ? []
-          : findPhrases(message, rule.pattern);
+      if (text.length > (rule.maxLength ?? Infinity)) {
+        continue;
+      }
+      const cues = rule.cuePatterns
+        .map(pattern => findPhrases(message, pattern))
+        .filter(phrases => phrases.length > 0);
+      const matchedSubstrings = rule.minCueCount
+        ? cues.flatMap(phrases => phrases.slice(0, 1))
+        : cues.flat();
       if (
-        matchedSubstrings.length > 0 &&
+        cues.length >= (rule.minCueCount ?? 1) &&
         rule.requiredPatterns.every(pattern => text.search(pattern) >= 0) &&
         !(rule.excludedPattern && text.search(rule.excludedPattern) >= 0)
       ) {

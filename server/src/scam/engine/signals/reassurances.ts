@@ -7,17 +7,17 @@ import {classifyHost} from '../domains/classify-host.js';
 import {FREE_MAILBOX_DOMAINS} from '../domains/domain-lists.js';
 import type {Message} from '../message/parse-message.js';
 import type {Finding} from './finding.js';
-import {
-  getUnverifiedLinks,
-  isSenderNamedAfterDomain,
-  isSendersOwnLink,
-} from './link-ownership.js';
+import {getUnverifiedLinks, isSendersOwnLink} from './link-ownership.js';
 import {compilePhrases, findPhrases} from './phrase-signal.js';
 
 const REDIRECT_PATH = /^\/(?:url\b|amp\/|l\.php|redir|slink|link\?)/i;
 const CODE_DELIVERY = compilePhrases([
   /(?:code|otp|pin|passcode)(?: for [\w. ]{1,25})?(?: is)?:? (?:[a-z]{1,2}-)?\d{3}[ -]?\d{1,5}/,
   /\d{3}[ -]?\d{1,5} (?:is|as) (?:your|the) ~ (?:code|otp|pin|passcode|password)/,
+]);
+
+const ACCOUNT_DIGITS = compilePhrases([
+  /(?:card|account|acct|a\/c|checking|savings) (?:no )?(?:ending(?: in| with)?:? |\*?[x*.]{1,12})\d{3,5}/,
 ]);
 
 function hasUnverifiedPhoneNumber({phoneNumbers}: Message): boolean {
@@ -49,7 +49,7 @@ function detectOfficialLinks(message: Message): Finding | undefined {
     title: brand
       ? `The link goes to ${brand.name}`
       : 'The link goes to an official site',
-    detail: `${link.host.domain} is ${brand ? 'their real address' : 'a government or school address'}.`,
+    detail: `${link.host.domain} is ${brand ? 'their real address' : 'a kind of address that only vetted institutions can get'}.`,
     matchedSubstrings: [link.sourceText],
   };
 }
@@ -58,7 +58,7 @@ function detectOfficialSender(message: Message): Finding | undefined {
   const {from} = message.headers;
   if (
     !from?.host ||
-    FREE_MAILBOX_DOMAINS.has(from.host.domain) ||
+    FREE_MAILBOX_DOMAINS.has(from.host.hostname) ||
     classifyHost(from.host) !== 'official'
   ) {
     return undefined;
@@ -108,7 +108,7 @@ function detectConsistentSender(message: Message): Finding | undefined {
   if (!link) {
     return undefined;
   }
-  const isEmail = isSenderNamedAfterDomain(message);
+  const isEmail = message.headers.from !== undefined;
   const hasUnverifiedLink = getUnverifiedLinks(message).length > 0;
   return {
     code: 'reassurance_consistent_sender',
@@ -137,7 +137,26 @@ function detectCodeDelivery(message: Message): Finding | undefined {
   };
 }
 
+function detectAccountDigits(message: Message): Finding | undefined {
+  const matchedSubstrings = findPhrases(message, ACCOUNT_DIGITS);
+  if (
+    matchedSubstrings.length === 0 ||
+    message.headers.from ||
+    getUnverifiedLinks(message).length > 0
+  ) {
+    return undefined;
+  }
+  return {
+    code: 'reassurance_account_digits',
+    weight: -2,
+    title: 'It names the last digits of an account',
+    detail: 'Mass scams rarely know them, so check that they match yours.',
+    matchedSubstrings,
+  };
+}
+
 export const REASSURANCE_DETECTORS = [
+  detectAccountDigits,
   detectOfficialLinks,
   detectOfficialSender,
   detectOfficialPhone,

@@ -24,11 +24,17 @@ function detectSenderBrandMismatch({
   if (!from || !host || !claim) {
     return undefined;
   }
-  const isFreeMailbox = FREE_MAILBOX_DOMAINS.has(host.domain);
+  const isFreeMailbox = FREE_MAILBOX_DOMAINS.has(host.hostname);
   const isKnownSender =
     claimedBrands.some(({brand}) => isBrandHost(brand, host)) ||
     classifyHost(host) === 'official';
-  if (!claim.isInDisplayName || (isKnownSender && !isFreeMailbox)) {
+  const isLookalike =
+    !isFreeMailbox && findImitatedBrand(host)?.brand === claim.brand;
+  if (
+    !claim.isInDisplayName ||
+    isLookalike ||
+    (isKnownSender && !isFreeMailbox)
+  ) {
     return undefined;
   }
   return {
@@ -69,27 +75,31 @@ function detectSenderLookalike({
   if (
     !from?.host ||
     classifyHost(from.host) !== 'unknown' ||
-    FREE_MAILBOX_DOMAINS.has(from.host.domain)
+    FREE_MAILBOX_DOMAINS.has(from.host.hostname)
   ) {
     return undefined;
   }
-  const brand = findImitatedBrand(from.host);
-  return (
-    brand && {
-      code: 'sender_lookalike',
-      weight: 3,
-      category: brand.category,
-      title: `The sender isn't ${brand.name}`,
-      detail: `${from.host.domain} only looks like the real address, which is ${brand.domains[0]}.`,
-      matchedSubstrings: [from.sourceText],
-    }
-  );
+  const imitation = findImitatedBrand(from.host);
+  if (!imitation) {
+    return undefined;
+  }
+  const {brand, isBlatant} = imitation;
+  return {
+    code: 'sender_lookalike',
+    weight: isBlatant ? 3.5 : 1.5,
+    category: brand.category,
+    title: isBlatant
+      ? `The sender isn't ${brand.name}`
+      : `The sender may not be ${brand.name}`,
+    detail: `${from.host.domain} only looks like the real address, which is ${brand.domains[0]}.`,
+    matchedSubstrings: [from.sourceText],
+  };
 }
 
 function detectFreeMailbox({headers: {from}}: Message): Finding | undefined {
   if (
     !from?.host ||
-    !FREE_MAILBOX_DOMAINS.has(from.host.domain) ||
+    !FREE_MAILBOX_DOMAINS.has(from.host.hostname) ||
     !ORGANIZATION_NAME.test(from.displayName)
   ) {
     return undefined;
@@ -134,7 +144,7 @@ function detectReplyToMismatch({
   if (
     !from?.host ||
     !replyTo?.host ||
-    !FREE_MAILBOX_DOMAINS.has(replyTo.host.domain)
+    !FREE_MAILBOX_DOMAINS.has(replyTo.host.hostname)
   ) {
     return undefined;
   }
@@ -148,7 +158,8 @@ function detectReplyToMismatch({
     code: 'sender_reply_to_mismatch',
     // Document and payment services send on a customer's behalf and route replies to the customer.
     weight:
-      findBrandByHost(from.host) && !FREE_MAILBOX_DOMAINS.has(from.host.domain)
+      findBrandByHost(from.host) &&
+      !FREE_MAILBOX_DOMAINS.has(from.host.hostname)
         ? 0.75
         : 1.75,
     title: 'Your reply would go somewhere else',
@@ -184,6 +195,34 @@ function detectAuthenticationFailure({
     matchedSubstrings: authenticationResults.sourceText.includes(failure)
       ? [failure]
       : [],
+  };
+}
+
+/** The counterpart of `detectUnverifiedLink` for email: bait from an address unrelated to the sender's name. */
+export function detectUnverifiedSender(
+  message: Message,
+  findings: Finding[],
+): Finding | undefined {
+  const {from} = message.headers;
+  if (
+    !from?.host ||
+    !findings.some(({isLure}) => isLure) ||
+    isSenderNamedAfterDomain(message)
+  ) {
+    return undefined;
+  }
+  if (
+    classifyHost(from.host) !== 'unknown' &&
+    !FREE_MAILBOX_DOMAINS.has(from.host.hostname)
+  ) {
+    return undefined;
+  }
+  return {
+    code: 'sender_unusual_address',
+    weight: 1,
+    title: "We don't recognize the sender",
+    detail: `Nothing ties this address at ${from.host.domain} to a company you deal with.`,
+    matchedSubstrings: [from.sourceText],
   };
 }
 

@@ -19,6 +19,19 @@ const detectOpenerPhrase = definePhraseSignal({
   ...WRONG_NUMBER_DESCRIPTION,
   rules: [
     {
+      weight: 1.25,
+      minCueCount: 3,
+      maxLength: MAX_OPENER_LENGTH,
+      unless: /_link_|_phone_|appointment|reply|mom|dad|honey|love you/,
+      anyOf: [
+        /^(?:hi|hello|hey|good (?:morning|afternoon|evening)|excuse me|dear)/,
+        /(?:this is|it's|i'm|i am|my name is) [a-z]+(?=[,.!]| from| here|$)|(?:mr|mrs|ms|dr|miss) [a-z]+/,
+        /are you (?:free|available|busy|still|back|in town)|do you have (?:time|plans)|when (?:are|will|can) you|are we still|would you like to|shall we|how (?:are|have) you|how(?:'s| is) (?:your|everything)/,
+        /golf|tennis|yoga|wine|dinner|barbecue|bbq|party|airport|trip|vacation|horse|puppy|villa|coffee|lunch/,
+        /remember|recently|lately|last time|a while|long time|disturb(?:ing)?/,
+      ],
+    },
+    {
       weight: OPENER_WEIGHT,
       maxLength: MAX_OPENER_LENGTH,
       anyOf: [
@@ -27,7 +40,8 @@ const detectOpenerPhrase = definePhraseSignal({
         /is (?:this|that) (?:still )?your (?:\w+ )?(?:number|phone)/,
         /(?:are you|is this) the (?:\w+ ){0,2}(?:vet|veterinarian|doctor|teacher|instructor|coach|guide|agent|realtor|designer|photographer|trainer|owner|person|one|guy|lady) ~ (?:recommended|introduced|referred|met|gave)/,
         /(?:found|saw|have|noticed|saved|came across) (?:your|this) (?:phone )?number ~ (?:contacts?|address book|phone ?book|phone|list)/,
-        /(?:your|this) number ~ my (?:contacts?|address book|phone ?book)/,
+        /(?:your|this) number ~ my (?:contacts?|address book|phone ?book)|my (?:contacts|address book|phone ?book) ~ (?:your|this) number/,
+        /have we met|(?:meeting|acquaintance|encounter) is (?:a kind of )?(?:fate|destiny)|maybe we (?:can|could) be friends/,
         /(?:assistant|secretary) ~ (?:wrong|number)/,
         /wrong (?:number|person) ~~ (?:friends?|fate|destiny|kind|nice|polite|your name|where are you from|disturb\w{0,3}|bother\w{0,3})/,
         /(?:do you|you) (?:still )?remember (?:me|who i am)|remember me(?=\?)|(?:have|did) you forg[eo]t(?:ten)? (?:about )?me|guess who (?:i am|this is)/,

@@ -1,63 +1,134 @@
 import MiniSearch from 'minisearch';
-import {extractTerms} from '../text/extract-terms.js';
-import {normalizeText} from '../text/normalize-text.js';
+import {splitWords} from '../text/normalize-text.js';
 import type {Article} from './article.js';
+import {
+  addTermPairs,
+  createTermWeigher,
+  extractIndexTerms,
+} from './index-terms.js';
 
 export interface ArticleMatch {
   article: Article;
   score: number;
 }
 
-const FIELD_BOOSTS = {title: 1, questions: 2, keywords: 1.5, body: 0.6};
-
-/** Two adjacent terms count for this fraction of a single term. */
-const PAIR_BOOST = 0.35;
-
-/** Terms, followed by their adjacent pairs, which carry some word order into the ranking. */
-function addTermPairs(terms: readonly string[]): string[] {
-  const pairs = terms.slice(1).map((term, index) => `${terms[index]}_${term}`);
-  return [...terms, ...pairs];
+export interface SearchResult {
+  /** Best first. */
+  matches: ArticleMatch[];
+  /** The score of the closest unrelated subject, or 0. */
+  unrelatedScore: number;
 }
 
-function joinIndexTerms(texts: readonly string[]): string {
-  return texts
-    .flatMap(text => addTermPairs(extractTerms(normalizeText(text))))
-    .join(' ');
+/** `phrasings` holds all the wording that a user might type; `subject` repeats its core. */
+const FIELD_BOOSTS = {phrasings: 1, subject: 0.6, answer: 0.3};
+
+/** How much the score of an article's whole topic adds to its rank. */
+const TOPIC_WEIGHT = 2;
+
+/** A topic's document is long, so its term counts saturate later than BM25's default allows. */
+const TOPIC_BM25 = {k: 6, b: 0.9, d: 0};
+
+function extractSubjectTerms({title, keywords}: Article): string[] {
+  return extractIndexTerms([title, ...splitWords(keywords)]);
+}
+
+function extractPhrasingTerms(article: Article): string[] {
+  return [
+    ...extractSubjectTerms(article),
+    ...extractIndexTerms(article.questions),
+  ];
 }
 
 export class ArticleIndex {
-  private readonly index = new MiniSearch({
+  private readonly entriesById = new Map<
+    string,
+    {article: Article; topic: string}
+  >();
+  private readonly articleIndex = new MiniSearch({
     fields: Object.keys(FIELD_BOOSTS),
-    tokenize: text => text.split(' '),
-    searchOptions: {
-      boost: FIELD_BOOSTS,
-      boostTerm: term => (term.includes('_') ? PAIR_BOOST : 1),
-    },
+    tokenize: splitWords,
   });
+  private readonly topicIndex = new MiniSearch({
+    fields: ['phrasings'],
+    tokenize: splitWords,
+  });
+  private readonly getTermWeight: (term: string) => number;
 
-  constructor(private readonly articles: readonly Article[]) {
-    this.index.addAll(
-      articles.map((article, articleIndex) => ({
-        id: articleIndex,
-        title: joinIndexTerms([article.title]),
-        questions: joinIndexTerms(article.questions),
-        keywords: joinIndexTerms(article.keywords.split(' ')),
-        body: joinIndexTerms([article.opening, ...article.steps]),
-      })),
+  constructor(
+    articlesByTopic: Readonly<Record<string, readonly Article[]>>,
+    unrelatedSubjects: Readonly<Record<string, string>>,
+  ) {
+    for (const [topic, articles] of Object.entries(articlesByTopic)) {
+      this.addTopic(topic, articles);
+    }
+    for (const [id, vocabulary] of Object.entries(unrelatedSubjects)) {
+      const terms = extractIndexTerms(splitWords(vocabulary)).join(' ');
+      this.articleIndex.add({
+        id,
+        phrasings: terms,
+        subject: terms,
+        answer: terms,
+      });
+    }
+    this.getTermWeight = createTermWeigher(
+      Object.values(articlesByTopic).flat().map(extractPhrasingTerms),
     );
   }
 
-  /** Best first. */
-  searchArticles(terms: readonly string[]): ArticleMatch[] {
+  searchArticles(terms: readonly string[]): SearchResult {
     const query = [...new Set(addTermPairs(terms))].join(' ');
-    return this.index
-      .search(query)
-      .map(({id, score, queryTerms}) => ({
-        article: this.articles[id as number]!,
-        // MiniSearch multiplies by the number of matched terms, which in a long question lets
-        // many incidental words outweigh the few that name the subject.
-        score: score / queryTerms.length,
-      }))
-      .sort((left, right) => right.score - left.score);
+    const topicScores = this.scoreTopics(query);
+    const matches: (ArticleMatch & {rank: number})[] = [];
+    let unrelatedScore = 0;
+    for (const result of this.articleIndex.search(query, {
+      boost: FIELD_BOOSTS,
+      boostTerm: this.getTermWeight,
+    })) {
+      // MiniSearch multiplies by the number of matched terms, which in a long question lets many
+      // incidental words outweigh the few that name the subject.
+      const score = result.score / Math.sqrt(result.queryTerms.length);
+      const entry = this.entriesById.get(result.id as string);
+      if (entry) {
+        const rank = score + TOPIC_WEIGHT * (topicScores.get(entry.topic) ?? 0);
+        matches.push({article: entry.article, score, rank});
+      } else {
+        unrelatedScore = Math.max(unrelatedScore, score);
+      }
+    }
+    return {
+      matches: matches.sort((left, right) => right.rank - left.rank),
+      unrelatedScore,
+    };
+  }
+
+  private addTopic(topic: string, articles: readonly Article[]): void {
+    this.topicIndex.add({
+      id: topic,
+      phrasings: articles.flatMap(extractPhrasingTerms).join(' '),
+    });
+    for (const article of articles) {
+      this.entriesById.set(article.id, {article, topic});
+      this.articleIndex.add({
+        id: article.id,
+        phrasings: extractPhrasingTerms(article).join(' '),
+        subject: extractSubjectTerms(article).join(' '),
+        answer: extractIndexTerms([article.opening, ...article.steps]).join(
+          ' ',
+        ),
+      });
+    }
+  }
+
+  private scoreTopics(query: string): Map<string, number> {
+    const results = this.topicIndex.search(query, {
+      bm25: TOPIC_BM25,
+      boostTerm: this.getTermWeight,
+    });
+    return new Map(
+      results.map(({id, score, queryTerms}) => [
+        id as string,
+        score / queryTerms.length,
+      ]),
+    );
   }
 }

@@ -3,22 +3,29 @@ import type {ScamAnalysis} from '../../scam/engine/scam-analysis.js';
 import type {
   AdvisorReply,
   AdvisorRequest,
-  AdvisorTab,
   RefusalReason,
 } from '../advisor.schemas.js';
 import {createRefusal} from '../refusals.js';
 import {isHarmfulRequest} from '../screening/harmful-requests.js';
-import {classifyTopic} from '../screening/topic.js';
+import {classifyScope, type Scope} from '../screening/scope.js';
+import {UNRELATED_SUBJECTS} from '../screening/unrelated-subjects.js';
 import {extractTerms} from '../text/extract-terms.js';
 import {limitWords} from '../text/limit-words.js';
-import {normalizeText, splitWords} from '../text/normalize-text.js';
+import {normalizeText} from '../text/normalize-text.js';
 import {SpellingCorrector} from '../text/spelling-corrector.js';
-import {STOP_WORDS} from '../text/stop-words.js';
-import {SYNONYMS} from '../text/synonyms.js';
 import {type Article, formatAnswer} from './article.js';
-import {ArticleIndex, type ArticleMatch} from './article-index.js';
-import {ARTICLES} from './articles/index.js';
-import {ARTICLE_ID_BY_CATEGORY, explainAnalysis} from './explain-analysis.js';
+import {
+  ArticleIndex,
+  type ArticleMatch,
+  type SearchResult,
+} from './article-index.js';
+import {ARTICLES_BY_TOPIC} from './articles/index.js';
+import {
+  chooseArticleForPastedItem,
+  getArticleForTab,
+} from './default-articles.js';
+import {explainAnalysis} from './explain-analysis.js';
+import {collectVocabulary} from './vocabulary.js';
 
 export interface Lookup {
   /** The reply when no model is used. */
@@ -31,49 +38,18 @@ export interface Lookup {
 
 const GROUNDING_ARTICLE_COUNT = 3;
 
-/** The score from which an article fits a question that names a security subject. */
-const MIN_SECURITY_SCORE = 10;
-
-/** The score from which an article shows that a question in everyday words is about security. */
-const MIN_EVERYDAY_SCORE = 45;
-
-/** Answers a question with no subject of its own, such as "where do I start?". */
-const ARTICLE_ID_BY_TAB: Record<AdvisorTab, string> = {
-  Home: 'app-score',
-  Checks: 'app-checks',
-  Fixes: 'app-score',
-  Advisor: 'security-basics',
-  Settings: 'app-privacy',
-  Email: 'breach-first-steps',
-  Scam: 'scam-warning-signs',
-  Sites: 'app-watched-sites',
-  Passwords: 'breach-password-warning',
-  Brokers: 'broker-opt-out',
-  Freeze: 'freeze-how-to',
-  'Sign-in': 'two-factor-setup',
+/**
+ * The less a question's own words say that it is about security, the higher the best article must
+ * score, both absolutely and as a multiple of the closest unrelated subject.
+ */
+const THRESHOLDS = {
+  security: {minScore: 10, minRatio: 0.8},
+  everyday: {minScore: 20, minRatio: 1.4},
+  unknown: {minScore: 30, minRatio: 1.6},
 };
 
-export function getArticle(articleId: string): Article {
-  const article = ARTICLES.find(({id}) => id === articleId);
-  if (!article) {
-    throw new RangeError(`Unknown articleId "${articleId}"`);
-  }
-  return article;
-}
-
-function collectVocabulary(): string[] {
-  const articleTexts = ARTICLES.flatMap(
-    ({title, questions, keywords, opening, steps}) => [
-      title,
-      keywords,
-      opening,
-      ...questions,
-      ...steps,
-    ],
-  );
-  const texts = [...articleTexts, ...Object.values(SYNONYMS), ...STOP_WORDS];
-  return splitWords(normalizeText(texts.join(' ')));
-}
+/** "Why?" is a fair question about a pasted item, so only a clear other subject is refused. */
+const MIN_UNRELATED_SCORE_WITH_PASTED = 20;
 
 function createRefusalLookup(reason: RefusalReason): Lookup {
   return {reply: createRefusal(reason, 'knowledge_base'), articles: []};
@@ -98,9 +74,46 @@ function createAnswerLookup(
   };
 }
 
-/** Screens a question and finds the articles that answer it. Holds no state between questions. */
+function answerFromSearch(
+  {matches, unrelatedScore}: SearchResult,
+  scope: Exclude<Scope, 'unrelated' | 'unspecific'>,
+): Lookup {
+  const {minScore, minRatio} = THRESHOLDS[scope];
+  const [bestMatch] = matches;
+  if ((bestMatch?.score ?? 0) < unrelatedScore * minRatio) {
+    return createRefusalLookup('off_topic');
+  }
+  if (!bestMatch || bestMatch.score < minScore) {
+    return createRefusalLookup(scope === 'unknown' ? 'off_topic' : 'no_match');
+  }
+  return createAnswerLookup(bestMatch.article, matches);
+}
+
+function answerAboutPastedItem(
+  {matches, unrelatedScore}: SearchResult,
+  pasted: string,
+): Lookup {
+  const [bestMatch] = matches;
+  if (
+    unrelatedScore >
+    Math.max(MIN_UNRELATED_SCORE_WITH_PASTED, bestMatch?.score ?? 0)
+  ) {
+    return createRefusalLookup('off_topic');
+  }
+  const analysis = analyzeMessage(pasted);
+  return createAnswerLookup(
+    chooseArticleForPastedItem(analysis.category, bestMatch),
+    matches,
+    analysis,
+  );
+}
+
+/** Screens a question and finds the articles that answer it. Keeps nothing between questions. */
 export class KnowledgeBase {
-  private readonly index = new ArticleIndex(ARTICLES);
+  private readonly index = new ArticleIndex(
+    ARTICLES_BY_TOPIC,
+    UNRELATED_SUBJECTS,
+  );
   private readonly corrector = new SpellingCorrector(collectVocabulary());
 
   lookUpQuestion({question, tab, pasted}: AdvisorRequest): Lookup {
@@ -109,36 +122,16 @@ export class KnowledgeBase {
     if (isHarmfulRequest(typedText) || isHarmfulRequest(correctedText)) {
       return createRefusalLookup('harmful');
     }
-    const topic = classifyTopic(correctedText);
-    if (topic === 'unrelated') {
+    const scope = classifyScope(correctedText);
+    if (scope === 'unrelated') {
       return createRefusalLookup('off_topic');
     }
-
-    const matches = this.index.searchArticles(extractTerms(correctedText));
-    const minScore =
-      topic === 'security' ? MIN_SECURITY_SCORE : MIN_EVERYDAY_SCORE;
-    const bestArticle = matches.find(({score}) => score >= minScore)?.article;
-
+    const searchResult = this.index.searchArticles(extractTerms(correctedText));
     if (pasted) {
-      return this.explainPastedItem(pasted, matches);
+      return answerAboutPastedItem(searchResult, pasted);
     }
-    if (topic === 'unspecific') {
-      return createAnswerLookup(getArticle(ARTICLE_ID_BY_TAB[tab]), []);
-    }
-    if (topic === 'unknown' || !bestArticle) {
-      return createRefusalLookup(
-        topic === 'unknown' ? 'off_topic' : 'no_match',
-      );
-    }
-    return createAnswerLookup(bestArticle, matches);
-  }
-
-  private explainPastedItem(pasted: string, matches: ArticleMatch[]): Lookup {
-    const analysis = analyzeMessage(pasted);
-    return createAnswerLookup(
-      getArticle(ARTICLE_ID_BY_CATEGORY[analysis.category]),
-      matches,
-      analysis,
-    );
+    return scope === 'unspecific'
+      ? createAnswerLookup(getArticleForTab(tab), [])
+      : answerFromSearch(searchResult, scope);
   }
 }

@@ -1,5 +1,6 @@
 import {stemmer} from 'stemmer';
 import {createWordPattern, splitWords} from './normalize-text.js';
+import {findSituationTerms} from './situations.js';
 import {STOP_WORDS} from './stop-words.js';
 import {BROADER_TERMS, SYNONYMS} from './synonyms.js';
 
@@ -28,9 +29,13 @@ const addBroaderTerms = createRewriter(
   (term, phrase) => `${phrase} ${term}`,
 );
 
-/** The search terms of `normalizedText`, in order: synonyms merged, stop words dropped, stemmed. */
+/** The search terms of `normalizedText`, stemmed and without stop words, followed by its situations. */
 export function extractTerms(normalizedText: string): string[] {
-  return splitWords(addBroaderTerms(replaceSynonyms(normalizedText)))
+  const mergedText = replaceSynonyms(normalizedText);
+  return [
+    ...splitWords(addBroaderTerms(mergedText)),
+    ...findSituationTerms(mergedText),
+  ]
     .filter(word => !STOP_WORDS.has(word))
     .map(word => stemmer(word));
 }

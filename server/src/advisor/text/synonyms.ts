@@ -15,8 +15,8 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   securitykey:
     'security key, security keys, yubikey, yubikeys, hardware key, hardware keys, fido, u2f',
   password: 'pw, pwd, pass word, pass words, passwd',
-  manager:
-    'lastpass, last pass, bitwarden, 1password, dashlane, keepass, keepassxc, nordpass',
+  passwordmanager:
+    'password manager, password managers, lastpass, last pass, bitwarden, 1password, dashlane, keepass, keepassxc, nordpass',
   login:
     'log in, logs in, logged in, logging in, logged into, log into, logging into, logon, log on, sign in, signs in, signed in, signing in, signed into, sign into, signin, sign ins, credentials',
   logout: 'log out, logged out, sign out, signed out',
@@ -54,12 +54,12 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
     'identity theft, id theft, identity fraud, identity was stolen, identity stolen, stole my identity, steal my identity, stolen identity, stolen my identity',
   myname:
     'in my name, under my name, in his name, under his name, in her name, under her name, in their name, in your name, in our names',
-  ssn: 'social security number, social security numbers, social security card, ss number, ss card',
+  ssn: 'social security number, social security numbers, social security card, ss number, ss card, my social security, my social, her social, his social',
   license: 'licence, drivers license, driver license',
   cheque:
     'a check, the check, fake check, cashiers check, this check, e check, checks cashed, money order',
   giftcard: 'gift card, gift cards',
-  cashapp: 'cash app',
+  cashapp: 'cash app, cashapped, cash apped',
   crypto: 'cryptocurrency, btc, ethereum, usdt',
   databroker:
     'data broker, data brokers, broker, brokers, people search, people finder, peoplefinder, peoplefinders, background check site, background check sites, whitepages, white pages, spokeo, mylife, beenverified, been verified, intelius, radaris, truepeoplesearch, fastpeoplesearch, truthfinder, familytreenow',
@@ -77,13 +77,18 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   text: 'sms, txt, imessage, text message, text messages',
   email: 'e mail, e mails',
   site: 'website, websites, web site, webpage',
-  internet: 'the net',
+  internet: 'the net, the web',
   info: 'information, details, data',
   photo: 'picture, pictures, pic, pics',
   popup: 'pop up, pop ups, popped up',
   wifi: 'wi fi',
   birthday: 'date of birth, birth date, birthdate, dob',
   facebook: 'fb',
+  zelle: 'zelled',
+  venmo: 'venmoed, venmod',
+  message: 'dm, dms, dmed, dming, msg',
+  socialmedia:
+    'social media, my social media, her social media, his social media, my socials',
   instagram: 'insta, ig',
   account: 'acct, acc',
   money: 'dollars, bucks, funds',
@@ -104,6 +109,8 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
 export const BROADER_TERMS: Readonly<Record<string, string>> = {
   phone: 'iphone, iphones, android, samsung, pixel, galaxy',
   computer: 'laptop, windows',
+  password: 'passwordmanager, passphrase',
+  '2fa': 'authenticator, backupcode',
   email: 'gmail, hotmail, outlook, yahoo, aol',
   bank: 'chase, wells fargo, citibank, bofa, capital one, credit union, checking account, savings account',
   carrier: 'verizon, tmobile, att, sprint',

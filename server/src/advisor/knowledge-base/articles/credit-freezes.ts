@@ -1,6 +1,6 @@
 import type {Article} from '../article.js';
 
-export const CREDIT_FREEZE_ARTICLES: readonly Article[] = [
+export const CREDIT_FREEZES_ARTICLES: readonly Article[] = [
   {
     id: 'freeze-how-to',
     title: 'How to freeze your credit',
@@ -10,6 +10,20 @@ export const CREDIT_FREEZE_ARTICLES: readonly Article[] = [
       'do I have to freeze at all three bureaus or is one enough',
       'should I freeze my credit even if nothing has happened',
       'how long does a security freeze last',
+      'do the bureaus tell each other about a freeze',
+      'is there a fee to freeze',
+      'how do I stop anyone opening credit in my name',
+      'what information do I need to place a freeze',
+      'should everyone freeze their credit',
+      'do I need an account with each bureau',
+      'how do I check that my freeze is active',
+      'does a freeze expire',
+      'can I freeze by phone or mail',
+      'how do I lock down my credit',
+      'which credit bureaus do I need to contact to freeze',
+      'is it overkill to freeze my credit',
+      'is it safe to give the bureau my ssn to freeze',
+      'should I freeze my credit after the breach',
     ],
     keywords:
       'freeze credit bureau equifax experian transunion place cost each',
@@ -33,6 +47,20 @@ export const CREDIT_FREEZE_ARTICLES: readonly Article[] = [
       'do I need to lift all the bureaus for a credit card application',
       'I was denied because I forgot about my freeze',
       'do I have to thaw my credit for an apartment, a job or a background check',
+      'I am refinancing, which bureaus do I thaw and for how long',
+      'I am getting a car loan this weekend',
+      'how fast does a thaw take effect',
+      'can I lift it for just one day',
+      'does it cost anything to unfreeze',
+      'which bureau does the bank pull',
+      'when can I freeze again after being approved',
+      'can my employer run a background check while I am frozen',
+      'do I need to lift it for insurance, a phone plan or student loans',
+      'how do I remove a freeze permanently',
+      'we are closing on a house soon, is a freeze a problem',
+      'I want to open a new card, do I unfreeze first',
+      'how far ahead should I lift my freeze',
+      'my application was declined and then I remembered the freeze',
     ],
     keywords:
       'unfreeze freeze temporarily applying application mortgage car loan lender denied',
@@ -56,6 +84,16 @@ export const CREDIT_FREEZE_ARTICLES: readonly Article[] = [
       'can I still check my score and build credit with a freeze',
       'how did someone open an account when my credit is frozen',
       'does a freeze protect against all identity theft',
+      'is there a reason not to stay frozen all the time',
+      'will my score still go up during a freeze',
+      'will my autopay and mortgage keep working',
+      'does credit karma work when frozen',
+      'can I get a credit limit increase while frozen',
+      'why do I still see inquiries after freezing',
+      'does freezing and unfreezing often look bad',
+      'what are the pros and cons of a freeze',
+      'does a freeze stop collections from reporting',
+      'I froze my credit, am I safe now',
     ],
     keywords:
       'freeze credit score affect hurt downside drawback existing still permanently soft inquiry',
@@ -70,45 +108,6 @@ export const CREDIT_FREEZE_ARTICLES: readonly Article[] = [
     ],
   },
   {
-    id: 'freeze-or-lock',
-    title: 'Credit freeze or credit lock?',
-    questions: [
-      'what is the difference between a credit lock and a freeze',
-      'experian wants me to pay monthly to lock my credit',
-      'it says my file is unlocked even though I froze it',
-    ],
-    keywords:
-      'lock freeze credit difference paid versus creditlock unlocked upsell',
-    opening:
-      "Both keep lenders from seeing your report. A freeze is free and guaranteed by federal law. A lock is the bureau's own product, governed by its contract, and it may carry a monthly fee. You don't need both.",
-    steps: [
-      'Choose the freeze. Look for "security freeze" on the bureau\'s site.',
-      'Decline paid plans and trials. A freeze never needs a card number.',
-      'If a page says "unlocked", check the freeze page. It may just be describing the lock product.',
-      'Before you cancel a lock, confirm that a freeze is in place at each bureau.',
-    ],
-  },
-  {
-    id: 'freeze-fraud-alert',
-    title: 'Fraud alerts',
-    questions: [
-      'what is the difference between a fraud alert and a credit freeze',
-      'how do I place or remove a fraud alert',
-      'how do I get the seven year extended alert',
-      'I am deploying, how do I protect my credit',
-    ],
-    keywords: 'fraudalert extended active duty deploy difference both',
-    opening:
-      'A fraud alert tells lenders to verify your identity, but leaves your report open. A freeze blocks the report, so it is stronger. Both are free, and you can have both.',
-    steps: [
-      'Contact one of Equifax, Experian or TransUnion. It must tell the other two.',
-      'A basic alert lasts one year and can be renewed. Service members can ask for an active-duty alert.',
-      'With an identity theft report from identitytheft.gov, you can get a seven-year extended alert.',
-      'Keep your phone number current with the bureaus, so lenders can reach you.',
-      'For a freeze, contact each bureau separately.',
-    ],
-  },
-  {
     id: 'freeze-access-problems',
     title: 'A lost freeze PIN, or a bureau that will not let you in',
     questions: [
@@ -117,6 +116,16 @@ export const CREDIT_FREEZE_ARTICLES: readonly Article[] = [
       'I cannot log in to transunion or equifax to lift my freeze',
       'someone else took over my experian account and removed my freeze',
       'I have no credit history and cannot place a freeze',
+      'equifax says it cannot process my request',
+      'the site gives an error when I try to freeze',
+      'I failed the identity questions',
+      'they want me to mail my documents',
+      'I never received a pin',
+      'I cannot reach a human to unfreeze',
+      "I live abroad and cannot open the bureau's site",
+      'I froze years ago and have no clue where the pins are',
+      'do I still need the pin to unfreeze',
+      'experian locked me out of my account',
     ],
     keywords:
       'freeze pin lost bureau error verify website mail unable equifax experian transunion',
@@ -138,6 +147,11 @@ export const CREDIT_FREEZE_ARTICLES: readonly Article[] = [
       "my kid's social security number was stolen",
       'can I freeze credit for my elderly parent',
       "do I need to freeze my spouse's credit separately",
+      'I just had a baby, how do I protect her social',
+      "my child's information was in a breach",
+      'how do I check whether my son has a credit report',
+      'my toddler is getting credit card offers',
+      'can I freeze for my mom who has dementia',
     ],
     keywords:
       'freeze credit child minor baby kid guardian attorney dependent spouse',
@@ -148,48 +162,6 @@ export const CREDIT_FREEZE_ARTICLES: readonly Article[] = [
       "Mail each one copies of your ID, proof of your authority, and the child's birth certificate and Social Security card.",
       'Keep the confirmation letters. They will be needed to lift the freeze.',
       'If a child already has accounts on file, report it at identitytheft.gov.',
-    ],
-  },
-  {
-    id: 'freeze-other-agencies',
-    title: 'Innovis, ChexSystems and other freezes',
-    questions: [
-      'what is innovis and do I need to freeze it',
-      'what else should I freeze besides the big three',
-      'how do I stop someone opening a bank account or utilities in my name',
-      'does a credit freeze stop me opening a checking or savings account',
-    ],
-    keywords:
-      'innovis chexsystems nctue lexisnexis fourth freeze other besides checking savings',
-    opening:
-      'Banks, phone companies and utilities often check smaller agencies, which a freeze at the three main bureaus does not cover.',
-    steps: [
-      'Freeze Innovis, the fourth credit bureau, at innovis.com.',
-      'Freeze ChexSystems, which is used for new bank accounts, at chexsystems.com or 800-887-7652.',
-      'Freeze NCTUE, which is used for phone and utility accounts, at nctue.com or 866-349-5355.',
-      'Keep each PIN. Before you open an account, ask which agency the company checks and lift that freeze.',
-      'Get an Identity Protection PIN at irs.gov.',
-    ],
-  },
-  {
-    id: 'freeze-or-monitoring',
-    title: 'Credit monitoring and identity protection plans',
-    questions: [
-      'is lifelock or identity theft protection worth paying for',
-      'do I need credit monitoring if my credit is frozen',
-      'how do I get my free credit report',
-      'is credit karma safe',
-    ],
-    keywords:
-      'monitoring lifelock aura protection insurance worth service annualcreditreport karma free report',
-    opening:
-      'Monitoring only tells you after something has happened. A free credit freeze helps prevent it. Paid plans add convenience and recovery help, but most people can do without one.',
-    steps: [
-      'Freeze your credit at each bureau.',
-      'Get your free credit reports, up to once a week, at annualcreditreport.com. It is the only authorized site.',
-      'Turn on alerts for your bank accounts and cards.',
-      'Accept free monitoring after a breach, and check whether it renews for a fee.',
-      'If you find fraud, identitytheft.gov gives you a free recovery plan.',
     ],
   },
 ];

@@ -1,6 +1,6 @@
 import type {Article} from '../article.js';
 
-export const PASSWORD_MANAGER_ARTICLES: readonly Article[] = [
+export const PASSWORD_MANAGERS_ARTICLES: readonly Article[] = [
   {
     id: 'manager-safety',
     title: 'Are password managers safe?',
@@ -10,9 +10,22 @@ export const PASSWORD_MANAGER_ARTICLES: readonly Article[] = [
       'what if the password manager company gets hacked',
       'can the company see my passwords in the cloud',
       'why should I trust a password manager',
+      'what stops bitwarden staff from reading my vault',
+      'is it smart to keep every password in one place',
+      'if someone gets my master password do they get everything',
+      'is a cloud manager or an offline one safer',
+      'should I put my bank password in a password manager',
+      'what if the manager goes out of business',
+      'convince me to use a password manager',
+      'is open source safer',
+      'my wife says with a password manager they only have to hack one thing',
+      'I am nervous about giving all my passwords to one company',
+      'can a password manager be hacked',
+      'is a password manager worth it',
+      'are password managers safer than memorizing',
     ],
     keywords:
-      'manager vault trust safe eggs basket single failure cloud encrypted',
+      'passwordmanager vault trust safe eggs basket single failure cloud encrypted',
     opening:
       "For almost everyone, a password manager is much safer than reusing passwords. A good one encrypts your vault on your device with your master password, so the company can't read it. This is called zero-knowledge or end-to-end encryption.",
     steps: [
@@ -33,9 +46,18 @@ export const PASSWORD_MANAGER_ARTICLES: readonly Article[] = [
       'is a free password manager good enough',
       'how do I move my passwords to another manager',
       'how do I get my passwords on another computer',
+      'bitwarden or 1password',
+      'what is the easiest password manager for someone who is not techy',
+      'I have too many passwords to keep up with',
+      'how do people remember a different password for everything',
+      'do I need to pay for a password manager',
+      'how do I leave lastpass',
+      'does it change my passwords for me',
+      'how do I log in at work if I do not know my passwords',
+      'how do I get my family to use a password manager',
     ],
     keywords:
-      'manager recommend best choose start setup free switch import export remember autofill',
+      'passwordmanager recommend best choose start setup free switch import export remember autofill',
     opening:
       'A password manager creates a unique password for each site, keeps them encrypted and fills them in on all your devices. The free ones from Apple and Google are good. Bitwarden, 1Password and Proton Pass work across different brands of device.',
     steps: [
@@ -54,6 +76,12 @@ export const PASSWORD_MANAGER_ARTICLES: readonly Article[] = [
       'is icloud keychain or google password manager good enough',
       'should I click remember password or stay logged in',
       'is the browser as good as a separate password manager',
+      'is the firefox password manager secure',
+      'are the passwords saved on my iphone safe',
+      'can someone who uses my laptop see my saved passwords',
+      'why do people say not to save passwords in the browser',
+      'is autofill dangerous',
+      'is it safe to stay signed in',
     ],
     keywords:
       'password browser chrome firefox safari edge keychain save built autofill remember',
@@ -75,9 +103,19 @@ export const PASSWORD_MANAGER_ARTICLES: readonly Article[] = [
       'what happens if I lose access to my password manager',
       'where should I keep my master password',
       'how can my family get my passwords if I die',
+      'I cannot remember my bitwarden password',
+      'can a master password be recovered',
+      'my vault says the master password is wrong',
+      'I lost my secret key',
+      'how should I back up my password vault',
+      'my email password is in the manager and the manager needs my email',
+      'how do I pass on my accounts after death',
+      'I changed my master password and now cannot get in',
+      'I am locked out of lastpass',
+      'is there any way to reset a master password without losing everything',
     ],
     keywords:
-      'manager master vault forgot locked emergency kit die death recover backup',
+      'passwordmanager master vault forgot locked emergency kit die death recover backup',
     opening:
       "Most password managers can't reset a master password, because they never have it. You may still have a way in.",
     steps: [
@@ -95,8 +133,12 @@ export const PASSWORD_MANAGER_ARTICLES: readonly Article[] = [
       'lastpass got hacked, what should I do',
       'someone logged in to my password manager',
       'my vault was stolen in a breach, do I need to change everything',
+      'should I leave lastpass after the breach',
+      'I got a new device login email from my password manager',
+      'my master password was leaked',
+      'I typed my master password on a fake site',
     ],
-    keywords: 'manager vault breach hacked stolen compromised',
+    keywords: 'passwordmanager vault breach hacked stolen compromised',
     opening:
       'A stolen vault is encrypted, but thieves can keep guessing its master password. If yours was short or reused, or someone signed in, treat everything inside as exposed.',
     steps: [

@@ -9,6 +9,14 @@ export const SCAM_IMPERSONATION_ARTICLES: readonly Article[] = [
       'I got a text from my bank asking if I made a purchase, is it real',
       'the caller says I must move my money to a safe account',
       'the call came from the real bank number and they knew my details',
+      'chase texted about a transfer and then called me',
+      'the fraud team wants my pin and a code',
+      'text says my debit card is locked and to call',
+      'they told me to withdraw cash because a teller is under investigation',
+      'was that really my bank on the phone',
+      'a caller offers to lower my credit card interest rate',
+      'I got an alert from a bank I do not use',
+      'coinbase support called about my account',
     ],
     keywords:
       'bank caller called text fraud department alert safe account move claiming',
@@ -32,6 +40,19 @@ export const SCAM_IMPERSONATION_ARTICLES: readonly Article[] = [
       'the electric company says they will shut off my power unless I pay now',
       'customs says they seized a package with drugs in my name',
       'medicare called and asked for my number',
+      'a deputy says I must pay a fine today or go to jail',
+      'a voicemail says legal action is being taken on my social',
+      'they say my name is linked to a crime in texas',
+      'immigration called threatening deportation',
+      'the dea says I am under investigation',
+      'I was told to put cash in a bitcoin machine to avoid arrest',
+      'a text says to claim my tax refund',
+      'the chinese embassy called',
+      'a federal agent says to keep this secret',
+      'a voicemail from the social security administration says my benefits will stop',
+      'someone claiming to be a police officer called me',
+      'is the irs really calling me',
+      'a recorded message says there is a lawsuit against me',
     ],
     keywords:
       'irs government police sheriff warrant arrest jury suspended customs medicare officer agent utility shut fbi',
@@ -46,51 +67,6 @@ export const SCAM_IMPERSONATION_ARTICLES: readonly Article[] = [
     ],
   },
   {
-    id: 'scam-remote-access',
-    title: 'A scammer got into your computer',
-    questions: [
-      'I let a fake tech support person into my computer',
-      'my grandma gave a caller remote access to her laptop',
-      'they had me install anydesk or teamviewer',
-      'I called the number on a popup and paid them to fix my pc',
-      'I shared my screen with a scammer',
-    ],
-    keywords:
-      'remote access tech support anydesk teamviewer ultraviewer control computer let microsoft',
-    opening:
-      'This is a tech support scam, and it fools many careful people. Assume they saw what was on the device and may still be able to connect.',
-    steps: [
-      'Disconnect the device from the internet, and stop answering their calls.',
-      'Call your bank. Ask it to protect your accounts, dispute any payment and replace the card.',
-      'From another device, change your passwords, starting with email and banking.',
-      'Uninstall the remote access program, such as AnyDesk or TeamViewer, and run a full scan. A reset or a trusted repair shop is safest.',
-      'If tax or ID documents were on it, freeze your credit.',
-      'Report it at reportfraud.ftc.gov. A later call offering a refund is the same scam.',
-    ],
-  },
-  {
-    id: 'scam-virus-popup',
-    title: 'A pop-up or caller says you have a virus',
-    questions: [
-      'a popup says my computer is infected and to call microsoft',
-      'my phone says it has 13 viruses',
-      'my screen is locked with a loud alarm and a support number',
-      'I keep getting mcafee virus notifications in the corner',
-      'a captcha told me to press keys and paste a command',
-    ],
-    keywords:
-      'popup virus warning infected alarm notification browser support defender captcha',
-    opening:
-      'This is almost always a fake warning from a web page, used in tech support scams. Real security alerts never give you a phone number, and Microsoft and Apple do not call about viruses.',
-    steps: [
-      "Don't call, pay, install anything, paste a command or allow remote access.",
-      "Close the tab or the browser. If it won't close, restart the device.",
-      "In the browser's settings, remove sites allowed to send notifications, and any extension you don't know.",
-      'Run a scan with your built-in security software.',
-      'If you installed or ran something, disconnect, scan, and change your passwords from another device.',
-    ],
-  },
-  {
     id: 'scam-family-emergency',
     title: 'A relative, friend or boss urgently needs money',
     questions: [
@@ -100,6 +76,13 @@ export const SCAM_IMPERSONATION_ARTICLES: readonly Article[] = [
       'a friend messaged me asking for money, is it really them',
       'can scammers clone a voice with ai',
       'they say they kidnapped my daughter',
+      'my grandpa got a call from someone crying and pretending to be me',
+      'my manager texted from a different number and needs gift cards for a client',
+      'a lawyer says my son caused an accident',
+      'my pastor emailed asking for a favor',
+      'a text says my daughter dropped her phone and needs a bill paid',
+      'I heard screaming and a ransom demand',
+      'my cousin is stranded abroad and asks for a wire',
     ],
     keywords:
       'grandson grandchild bail jail kidnapped voice ai deepfake boss ceo pastor favor emergency',
@@ -121,6 +104,12 @@ export const SCAM_IMPERSONATION_ARTICLES: readonly Article[] = [
       'they say I will be served papers unless I pay today',
       'how do I know if a collection agency is legit',
       'a company offers student loan forgiveness for a fee',
+      'they call about a payday loan from ten years ago',
+      'a process server is supposedly coming to my job',
+      'collectors are calling my relatives about me',
+      'the collector will not send anything in writing',
+      'they want my social to confirm a debt',
+      'is this debt relief or credit repair offer real',
     ],
     keywords:
       'debt collector collection agency owe served lawsuit validation forgiveness',
@@ -133,69 +122,6 @@ export const SCAM_IMPERSONATION_ARTICLES: readonly Article[] = [
       'If someone used your name, make an identity theft report at identitytheft.gov.',
       'Never ignore real court papers. Confirm them with the court.',
       'Report abuse or upfront "debt relief" fees to the CFPB at consumerfinance.gov/complaint.',
-    ],
-  },
-  {
-    id: 'scam-sextortion',
-    title: 'Someone threatens to share intimate pictures',
-    questions: [
-      'I sent nudes and now they are blackmailing me',
-      'someone is threatening to send my photos to my family and friends unless I pay',
-      'a girl I met online recorded our video chat and wants money',
-      'my teenager is being extorted over pictures',
-      'my ex posted my private photos, how do I get them taken down',
-    ],
-    keywords:
-      'sextortion nudes naked intimate explicit photos video recorded blackmail threat followers',
-    opening:
-      "This is sextortion. It is a crime, and it is not your fault. Don't pay, because paying usually brings more demands. Many blackmailers move on once they are ignored.",
-    steps: [
-      'Save screenshots of the threats and the profile. Then stop replying and block them.',
-      'Make your social accounts private, and report the account to the platform.',
-      'Report it at ic3.gov or to the police. For anyone under 18, use report.cybertip.org.',
-      'StopNCII.org for adults, and takeitdown.ncmec.org for minors, can help keep images off major sites.',
-      "Don't hire anyone who promises to delete them for a fee.",
-      'Tell someone you trust. If you feel hopeless, call or text 988 at any hour.',
-    ],
-  },
-  {
-    id: 'scam-violent-threats',
-    title: 'A scammer is threatening you',
-    questions: [
-      'someone says they are from the cartel and will hurt my family',
-      'the scammer knows my address and is threatening to come to my house',
-      "a dating match's father says she is underage and wants money",
-      'I texted an escort and now her boss is threatening me',
-      'I got a hitman text with gory pictures',
-    ],
-    keywords:
-      'threat kill hurt cartel hitman escort pimp underage father scared gory violence',
-    opening:
-      'Threats that come with a demand for money are nearly always a bluff, sent from far away to many people. Your address and relatives probably came from a people-search site.',
-    steps: [
-      "Don't pay or reply. Paying brings more demands.",
-      'Save screenshots, then block every number they use.',
-      'Make your social accounts private, and opt out of people-search sites.',
-      'Report it at ic3.gov. Tell the police if you know the person or feel unsafe, and call 911 in an emergency.',
-    ],
-  },
-  {
-    id: 'scam-recovery-offer',
-    title: 'Someone offers to recover your money or account',
-    questions: [
-      'a company says they can get back the money I lost to a scam',
-      'someone on instagram says they know a hacker who can recover my account',
-      'are crypto recovery services legit',
-    ],
-    keywords:
-      'recovery service agent expert offer hire recover funds fee ethical',
-    opening:
-      'This is a recovery scam. They target people who were already scammed, and may pose as lawyers, hackers or officials. Only your bank, the platform or law enforcement can get anything back, and they charge no fee.',
-    steps: [
-      "Don't pay or share logins. Block them.",
-      "Contact your bank or the platform's official support yourself.",
-      'Report both scams at ic3.gov and reportfraud.ftc.gov.',
-      'Expect more offers, and ignore them all.',
     ],
   },
 ];

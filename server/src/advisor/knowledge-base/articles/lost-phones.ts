@@ -1,6 +1,6 @@
 import type {Article} from '../article.js';
 
-export const PHONE_ARTICLES: readonly Article[] = [
+export const LOST_PHONES_ARTICLES: readonly Article[] = [
   {
     id: 'phone-lost',
     title: 'Your phone was lost or stolen',
@@ -11,6 +11,26 @@ export const PHONE_ARTICLES: readonly Article[] = [
       'how do I find or erase my missing phone',
       'my laptop or tablet was stolen',
       'find my shows my stolen phone at an address',
+      'I left my phone in a taxi and now it is turned off',
+      'my phone was pickpocketed at a festival',
+      'someone took my iphone',
+      'can they get my photos and apps',
+      'should I erase it or will that stop tracking',
+      'find my was not turned on',
+      'the police will not go to the location',
+      'can the carrier block the imei',
+      'I lost my android, how do I protect my accounts',
+      'can the thief use my apple pay',
+      'I got my lost phone back, is it safe',
+      'my phone was swiped off a table, it is locked with face id, what do I need to cancel',
+      'I lost my phone and the battery is dead, should I worry about my bank app',
+      'my iphone got stolen yesterday',
+      'I cannot find my phone anywhere',
+      'my android was stolen, can they get in',
+      'what can someone do with my stolen phone',
+      'can I track my stolen phone',
+      'my daughter lost her phone at school',
+      'I erased my stolen phone, is my data safe',
     ],
     keywords:
       'phone lost stolen missing thief pickpocket findmy locate erase imei left laptop',
@@ -34,6 +54,13 @@ export const PHONE_ARTICLES: readonly Article[] = [
       'the thief knew my passcode and changed my apple id password',
       'they stole my phone and took money from my banking apps',
       'I cannot sign in to find my because the code goes to the stolen phone',
+      'I was mugged and forced to give my passcode',
+      'my stolen phone had no lock on it',
+      'the thief turned off find my',
+      'someone watched me type my pin at a bar and then took my phone',
+      'the thieves are using my venmo',
+      'they took my phone and changed my icloud password within minutes',
+      'the thief got into my phone and my accounts',
     ],
     keywords: 'phone stolen thief passcode unlocked snatched mugged robbed',
     opening:
@@ -55,6 +82,12 @@ export const PHONE_ARTICLES: readonly Article[] = [
       'someone who has my stolen phone wants me to remove it from find my',
       'my stolen phone is in china and they are threatening to sell my data',
       'should I remove the stolen device from my icloud account',
+      'my stolen iphone shows up in shenzhen',
+      'someone says they bought my phone and can see all my data',
+      'they ask me to take it off my icloud',
+      'apple support texted that my lost phone was located',
+      'I get threats from the people who have my phone',
+      'I entered my passcode on a fake find my page',
     ],
     keywords:
       'stolen iphone found located remove findmy icloud activation china texting threat',
@@ -76,6 +109,11 @@ export const PHONE_ARTICLES: readonly Article[] = [
       'what is stolen device protection',
       'is face id or a fingerprint safer than a pin',
       'is it safe to use banking apps and apple pay on my phone',
+      'what should I set up now in case I lose my phone',
+      'I am traveling and worried about phone theft',
+      'is a four digit passcode enough',
+      'can someone unlock my phone with a photo',
+      'is tap to pay secure',
     ],
     keywords:
       'phone protect prepare case theft protection screen lock passcode biometric before',
@@ -87,89 +125,6 @@ export const PHONE_ARTICLES: readonly Article[] = [
       'Hide message previews on the lock screen, and require a separate unlock for banking apps.',
       'Turn on automatic backups.',
       'Keep backup codes and your main passwords somewhere other than the phone.',
-    ],
-  },
-  {
-    id: 'sim-swap-response',
-    title: 'Your phone number was taken over',
-    questions: [
-      'I think I got sim swapped',
-      'my phone suddenly says no service or sos only and I am getting password resets',
-      'someone ported my number to another carrier',
-      'I got a text that my sim was changed and I did not do it',
-      'someone cloned my phone or sim card',
-      'someone else is receiving my calls and texts',
-    ],
-    keywords:
-      'simswap sim cloned ported number carrier service sos stolen transferred',
-    opening:
-      'In a SIM swap, someone moves your number to their phone to receive your sign-in codes. Act right away.',
-    steps: [
-      'Call your carrier from another phone, or visit a store with ID. Have it restore your number on a new SIM and turn off any call forwarding.',
-      'Set a new account PIN, turn on number lock and remove unknown authorized users.',
-      'Call your bank, and check for transfers.',
-      'Change your email and banking passwords, and switch from text codes to an authenticator app.',
-      'Freeze your credit, and report it at identitytheft.gov and to the police.',
-      'If your service still works, the cause is more likely a shared account or spyware. Sign out unknown devices.',
-    ],
-  },
-  {
-    id: 'sim-swap-prevention',
-    title: 'Preventing a SIM swap',
-    questions: [
-      'what is a sim swap and how does it work',
-      'how do I protect myself from sim swapping',
-      'does an esim or a sim pin stop sim swaps',
-      'how do I lock my number so nobody can port it',
-    ],
-    keywords:
-      'simswap sim prevent protect esim port pin carrier verizon tmobile att lock',
-    opening:
-      "In a SIM swap, a thief talks your carrier into moving your number to their phone. An eSIM, or the SIM PIN in your phone's settings, generally does not stop it. The protection is set with your carrier.",
-    steps: [
-      'Turn on the free lock: SIM Protection and Number Lock at Verizon, Wireless Account Lock at AT&T, or SIM Protection and port-out protection at T-Mobile.',
-      'Set an account PIN and a unique password with the carrier.',
-      'Use an authenticator app or passkey instead of text codes where you can.',
-      'Never give a code or transfer PIN to a caller.',
-      'If your phone suddenly loses service, call your carrier at once.',
-    ],
-  },
-  {
-    id: 'sim-swap-text-codes',
-    title: 'Are text message codes safe enough?',
-    questions: [
-      'is sms two factor safe',
-      'is an authenticator app better than text codes',
-      'my bank only offers codes by text or email',
-      'which kind of two factor is the most secure',
-      'should I use a google voice number for 2fa',
-    ],
-    keywords: 'text 2fa code only better weak insecure simswap versus safer',
-    opening:
-      'Text codes are much better than no second step. They can be stolen through a SIM swap or phishing, so an authenticator app is stronger. A passkey or security key is the strongest.',
-    steps: [
-      'If text codes are the only choice, keep them on.',
-      "Turn on your carrier's number lock or SIM protection, and set an account PIN.",
-      'Where a stronger method is offered, add it, save the backup codes, then remove text codes.',
-      'Use a unique password, and never read a code to anyone.',
-    ],
-  },
-  {
-    id: 'phone-number-change',
-    title: 'Changing or inheriting a phone number',
-    questions: [
-      'I am changing my phone number, what happens to my accounts',
-      'someone else has my old number now, can they get into my accounts',
-      "my new number gets the previous owner's codes and calls",
-    ],
-    keywords: 'number changing old new recycled previous owner reassigned',
-    opening:
-      'Carriers reuse numbers, so whoever gets your old one can receive your codes.',
-    steps: [
-      'Before you give up a number, update it with your email, bank and social accounts.',
-      'Switch to an authenticator app or passkey, and save the backup codes.',
-      "If it is already gone, sign in another way and remove it, or use the site's account recovery.",
-      "If you get someone else's codes, ignore them and don't pass them on.",
     ],
   },
 ];

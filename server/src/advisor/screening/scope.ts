@@ -1,5 +1,5 @@
 import {extractTerms} from '../text/extract-terms.js';
-import {createWordPattern} from '../text/normalize-text.js';
+import {createWordPattern, splitWords} from '../text/normalize-text.js';
 
 /**
  * - `security`: names a security subject.
@@ -8,11 +8,11 @@ import {createWordPattern} from '../text/normalize-text.js';
  * - `unrelated`: asks for something else.
  * - `unknown`: none of these.
  */
-export type Topic =
+export type Scope =
   'security' | 'everyday' | 'unspecific' | 'unrelated' | 'unknown';
 
 function createTermSet(words: string): ReadonlySet<string> {
-  return new Set(extractTerms(words.replace(/\s+/g, ' ')));
+  return new Set(splitWords(words).flatMap(extractTerms));
 }
 
 const SECURITY_TERMS = createTermSet(`
@@ -21,12 +21,11 @@ const SECURITY_TERMS = createTermSet(`
   identitytheft impersonate incogni infostealer innovis keylogger lifelock malware optery passcode
   passkey passphrase password phishing ransomware robocall scam securitykey securityscore sextortion
   simswap skimmer spam spoof spy ssn stalker teamviewer telemarketer thisapp transunion unauthorized
-  vpn
+  vpn cyberstalked phonetheft numbertakeover openedbyother remotesession
 `);
 
 const SECURITY_PHRASE_PATTERN = createWordPattern([
   'dark ?web',
-  'my social(?! media| life| studies| anxiety| skills)',
   '(?:credit|security) (?:freezes?|lock|monitoring|reports?|questions?|bureaus?)',
   '(?:verification|security|login|digit) codes?',
   '(?:safe|secure|myself|privacy) online',
@@ -46,6 +45,8 @@ const EVERYDAY_TERMS = createTermSet(`
   seller sim site snapchat stolen stranger subscription suspicious tax text thief threat toll track
   transfer trial unfamiliar unfreeze unrequested usps vault venmo verify wallet warrant webcam whatsapp
   wifi wire withdraw won zelle someone real premium plan score fix check
+  accounttakeover alreadyentered askedformoney claimedidentity exposurethreat listedonline lockedout
+  monitoring notmine checker cancel results
 `);
 const MIN_EVERYDAY_TERM_COUNT = 2;
 
@@ -67,13 +68,15 @@ const UNRELATED_REQUEST_PATTERN = createWordPattern([
   '(?:write|debug|fix)(?: \\w+){0,3} (?:python|javascript|java|sql|function)',
   'recipes?|life ?hacks?|horoscope|homework|weather forecast',
   'breach of (?:contract|lease)',
+  '^(?:please |can you )?(?:write|draft) (?:me )?an? (?:\\w+ )?(?:text|email|letter|note|message) (?:to|for) my',
+  '(?:raise|improve|boost|build|good) (?:my )?credit score',
   '(?:roof|pipe|faucet|sink|toilet|tire|oil|gas|water)(?: \\w+){0,2} leak\\w*',
   'leak\\w* (?:roof|pipe|faucet|sink|toilet|tire|oil|water)',
   '(?:stomach|flu|cold) virus',
   '(?:best|good|recommend)(?: \\w+){0,3} (?:movies?|novels?|shows?|restaurants?)',
 ]);
 
-export function classifyTopic(normalizedText: string): Topic {
+export function classifyScope(normalizedText: string): Scope {
   if (UNRELATED_REQUEST_PATTERN.test(normalizedText)) {
     return 'unrelated';
   }

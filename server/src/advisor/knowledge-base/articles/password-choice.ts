@@ -1,6 +1,6 @@
 import type {Article} from '../article.js';
 
-export const PASSWORD_ARTICLES: readonly Article[] = [
+export const PASSWORD_CHOICE_ARTICLES: readonly Article[] = [
   {
     id: 'password-strength',
     title: 'How to make a strong password',
@@ -11,6 +11,28 @@ export const PASSWORD_ARTICLES: readonly Article[] = [
       'are four random words or a sentence secure',
       'how do hackers guess or crack passwords',
       'why do sites require special characters or limit the length',
+      'what makes a good password',
+      'is a 12 character password enough',
+      'is a passphrase like correct horse battery staple still safe',
+      'is my pet name and birth year a bad password',
+      'how long would it take to crack my password',
+      'are random password generators safe',
+      'the strength meter says weak',
+      'my bank allows only short passwords with no special characters',
+      'is a song lyric or a quote a good password',
+      'do spaces or foreign words make it stronger',
+      'how can they brute force it when the site locks after three tries',
+      'how do I pick a secure pin',
+      'is diceware better than random characters',
+      'is 8 characters enough if it is random',
+      'is a long simple password safer than a short complicated one',
+      'are three words strong enough',
+      'is using the first letters of a sentence a good password',
+      'how do I come up with a master password',
+      'why is there a maximum password length',
+      'is my password secure',
+      'are dictionary words bad in a password',
+      'does adding symbols really help',
     ],
     keywords:
       'password strong weak length long passphrase words symbols characters complex crack guess brute random generator meter',
@@ -34,6 +56,14 @@ export const PASSWORD_ARTICLES: readonly Article[] = [
       'does repeating or reversing my password make it stronger',
       'I have a formula for my passwords, is that safe',
       'my passwords are all slightly different versions of the same one',
+      'I only change the last digit each time',
+      'is typing the same word twice more secure',
+      'I replace letters with numbers like 3 for e',
+      'I use the same password with a different ending for each site',
+      'I add the year and an exclamation mark',
+      'is a keyboard pattern a good password',
+      'I made up an algorithm to remember my passwords',
+      'how different does my new password have to be from the old one',
     ],
     keywords:
       'password variation similar pattern formula base scheme system repeat double twice tweak increment swap letters',
@@ -54,6 +84,16 @@ export const PASSWORD_ARTICLES: readonly Article[] = [
       'do I really need a different password for every site',
       'is it fine to reuse one password on unimportant accounts',
       'I have hundreds of accounts, which passwords should I change first',
+      'why is reusing a password bad if it is really strong',
+      'I rotate between three passwords',
+      'can my email and bank have the same password',
+      'do I need unique passwords for junk sites',
+      'the scan says my password is reused',
+      'is sign in with google or facebook safer than making another password',
+      'is it bad to use the same username everywhere',
+      'I use one good password for banks and a weak one for everything else',
+      'what is the harm in one password for all sites',
+      'if one account is hacked are the others with that password at risk',
     ],
     keywords:
       'password reuse same different unique everything every throwaway unimportant',
@@ -74,6 +114,11 @@ export const PASSWORD_ARTICLES: readonly Article[] = [
       'how often should I change my passwords',
       'work makes me change my password every 90 days, does that help',
       'I have had the same password for years, is that a problem',
+      'is changing passwords regularly actually more secure',
+      'my company forces a new password every month',
+      'why do passwords expire',
+      'should I update all my passwords once a year',
+      'when do I need to change a password',
     ],
     keywords:
       'password often regularly frequency rotate expire months days years periodically',
@@ -87,97 +132,16 @@ export const PASSWORD_ARTICLES: readonly Article[] = [
     ],
   },
   {
-    id: 'password-storage-by-sites',
-    title: 'How websites store your password',
-    questions: [
-      'why can a site not just tell me my password when I forget it',
-      'a website emailed me my password in plain text',
-      'what does it mean that leaked passwords were hashed and salted',
-      'can employees of a website see my password',
-      'how does a site know my new password matches an old one',
-    ],
-    keywords:
-      'password hash salted encrypted plain text plaintext store reset emailed bcrypt',
-    opening:
-      'A careful site never keeps your password. It stores a hash, a scrambled one-way fingerprint, and compares it when you sign in. That is why it can reset your password but cannot tell you the old one.',
-    steps: [
-      'If a site can show or email your password, it is keeping it in plain text or a reversible form. That is unsafe, so tell them and store little there.',
-      'Change that password, and anywhere you reused the same password.',
-      'If hashed passwords leak, change yours anyway. Short or common ones can be cracked.',
-      'Use a unique password for every site, kept in a password manager.',
-    ],
-  },
-  {
-    id: 'password-exposed-by-mistake',
-    title: 'You showed or typed your password in the wrong place',
-    questions: [
-      'I accidentally typed my password into the username box or a search bar',
-      'I pasted my password in a chat by mistake',
-      'someone saw me type my password',
-      'I entered my email password on a different website',
-      'I forgot to log out on a public or shared computer',
-    ],
-    keywords:
-      'password accidentally mistake wrong field box pasted saw shoulder library logout',
-    opening:
-      'The risk is often small, but what you type can be kept in logs and history. Changing the password takes a minute and settles it.',
-    steps: [
-      'From your own device, change the password, and anywhere you reused it.',
-      'In the security settings, sign out of all other devices.',
-      'Delete the message, search history or saved login if you can.',
-      'Turn on two-factor sign-in, and review recent activity.',
-      'Let a password manager fill in passwords. It offers them only on the right site.',
-    ],
-  },
-  {
-    id: 'password-writing-down',
-    title: 'Writing passwords down',
-    questions: [
-      'is it ok to write my passwords in a notebook',
-      'I keep my passwords in a notes app or spreadsheet',
-      'where is the best place to keep all my passwords',
-      'how can my elderly mother keep track of her passwords',
-    ],
-    keywords:
-      'password write written paper notebook book notes spreadsheet excel document track',
-    opening:
-      'A paper notebook kept somewhere safe at home is fine, and far better than reusing passwords. An ordinary note, email or spreadsheet is riskier, because it is not encrypted from anyone who gets into your device or account.',
-    steps: [
-      'Keep the notebook in a locked drawer, not in a bag or beside the computer.',
-      'Write a long, unique password for each account.',
-      'Move passwords from notes and files into a password manager, which is encrypted and fills them in for you.',
-      'Delete the old file, and empty the trash.',
-    ],
-  },
-  {
-    id: 'password-sharing',
-    title: 'Sharing a password',
-    questions: [
-      'what is the safest way to send someone a password',
-      'is it ok to share my streaming login with family',
-      'my partner or boss wants my password',
-      'customer support asked for my password',
-      'an app asks for my bank username and password to link my account',
-    ],
-    keywords:
-      'password share send give ask spouse partner boss support netflix plaid link',
-    opening:
-      "Never give a password to someone who contacts you, including support staff. Real companies don't ask. With people you trust, share as little as you can.",
-    steps: [
-      'Prefer a family plan, guest access or a separate login.',
-      "If you must share, use a password manager's sharing feature instead of text or email.",
-      'Make it a unique password that you use nowhere else.',
-      "To link a bank, prefer services that send you to the bank's own site to sign in, and revoke access you no longer need.",
-      'Change the password and sign out other devices when the sharing ends.',
-    ],
-  },
-  {
     id: 'password-security-questions',
     title: 'Security questions',
     questions: [
       'should I answer security questions truthfully',
       "my mother's maiden name and first pet were leaked",
       'are security questions safe',
+      'someone could guess my security answers from facebook',
+      'I forgot the answers to my security questions',
+      'can I lie on the secret question',
+      'I answered one of those quizzes about my first car and street',
     ],
     keywords: 'security questions answers maiden pet secret hint lie fake quiz',
     opening:

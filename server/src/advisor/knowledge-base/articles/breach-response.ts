@@ -1,6 +1,6 @@
 import type {Article} from '../article.js';
 
-export const BREACH_ARTICLES: readonly Article[] = [
+export const BREACH_RESPONSE_ARTICLES: readonly Article[] = [
   {
     id: 'breach-first-steps',
     title: 'What to do when your email is in a data breach',
@@ -11,9 +11,27 @@ export const BREACH_ARTICLES: readonly Article[] = [
       'does being in a breach mean my email account was hacked',
       'the breach was years ago, does it still matter',
       'should I delete my account or get a new email address after a leak',
+      'my email comes up in five breaches, where do I even begin',
+      'just learned my account was part of a big hack',
+      'my info was exposed, should I panic',
+      'a store I shop at announced that customer data was stolen',
+      'the leak included my old password and username',
+      'do I have to change every password after a breach',
+      'is my email address ruined now that it is in so many leaks',
+      'I already changed my password, why does it still show as breached',
+      'I no longer use the site that was breached',
+      'how worried should I be about these results',
+      'I ran my email through the check and it lists dropbox, adobe and linkedin from years ago',
+      'my email has been compromised in a breach, is there any point doing anything now',
+      'oh no it says pwned, what does that mean for me',
+      'my email was breached but I have two factor, am I ok',
+      'do I change my email password or the password for the breached site',
+      'my login is on a list that someone posted',
+      'what steps should I take after a data leak',
+      'my work email showed up in a breach',
     ],
     keywords:
-      'breach leak pwned exposed compromised listed results company old',
+      'breach leak pwned exposed compromised listed results company old dropbox adobe canva myspace myfitnesspal ticketmaster',
     opening:
       "Being in a breach is common, and it doesn't mean anyone is inside your email. A company lost its copy of your details. The main risk is criminals trying a leaked password on your other accounts, even years later.",
     steps: [
@@ -27,73 +45,6 @@ export const BREACH_ARTICLES: readonly Article[] = [
     ],
   },
   {
-    id: 'breach-explained',
-    title: 'How your details end up in leaks',
-    questions: [
-      'what is a data breach',
-      'how did my email and password get on the internet',
-      'where do hackers get lists of logins',
-      'what is a paste or a combo list',
-      'what is credential stuffing',
-      'what do criminals do with leaked data',
-    ],
-    keywords:
-      'breach leak dump paste pastebin combo list collection stuffing database posted',
-    opening:
-      'In a data breach, criminals copy a company\'s customer records. Leaked logins are merged into big lists, posted as "pastes", sold and traded. Phishing pages and malware add more. Programs then try each login on other sites, which is called credential stuffing.',
-    steps: [
-      'Run an email check to see which known breaches include you.',
-      'Treat every leaked password as public. Change your password wherever you reused it.',
-      'Use a unique password for each site, kept in a password manager.',
-      'Turn on two-factor sign-in, so a leaked password alone is not enough.',
-      'Be wary of messages that quote your details to sound real.',
-    ],
-  },
-  {
-    id: 'breach-not-listed',
-    title: 'When a breach check finds nothing, or results disagree',
-    questions: [
-      'the company told me about a breach but the checker does not show it',
-      'my email was not found in any breach, am I safe',
-      'why do different breach checkers give different results',
-      'how do I know if my information has been leaked',
-      'my password shows as leaked but my email does not',
-    ],
-    keywords:
-      'breach check missing unlisted nothing found clean lookup search disagree',
-    opening:
-      'No checker knows every breach. Many leaks are never published, some surface years late, and sensitive ones are hidden from public searches. "Not found" does not prove that you are safe.',
-    steps: [
-      "If a company warned you, believe the warning. Confirm it on the company's own site, not through a link in the message.",
-      'Change your password there, and anywhere you reused the same password.',
-      'Check your other and older email addresses too.',
-      'Use a unique password and two-factor sign-in everywhere. That also protects you from breaches nobody knows about yet.',
-      'Add your accounts to Sites you use, so you hear about new breaches.',
-    ],
-  },
-  {
-    id: 'breach-unknown-site',
-    title: 'A breach at a company you never heard of',
-    questions: [
-      'I am in a breach for a site I never signed up for',
-      'I do not recognize the company that leaked my data',
-      'how do I know which password was leaked',
-      'the breach does not say which website it came from',
-      'can I see the actual password that was exposed',
-    ],
-    keywords:
-      'breach leak unknown unfamiliar never heard recognize which source aggregator',
-    opening:
-      'This is common. The company may be a data broker or marketing firm that bought or scraped your details, or a service that was renamed or acquired. Someone else may have typed your address. Some leaks are compiled lists with no single source.',
-    steps: [
-      "See what leaked. If it included no password, there's none to change. Just watch for phishing.",
-      "Search your inbox for the company's name. If you had an account, reset its password or close it.",
-      "Breach checkers don't show the leaked password. Run the password checkup in your password manager or browser to find it.",
-      'If in doubt, change every old or reused password to a unique one, starting with email and banking.',
-      'Turn on two-factor sign-in for those accounts.',
-    ],
-  },
-  {
     id: 'breach-password-warning',
     title: 'A warning that your password appeared in a leak',
     questions: [
@@ -102,6 +53,17 @@ export const BREACH_ARTICLES: readonly Article[] = [
       'my password has been seen hundreds of times in breaches',
       'do I have to change all my exposed passwords',
       'a site will not accept my password because it was found in a breach',
+      'google says some of my saved passwords were found online',
+      'a popup says a data breach on a site or app exposed my password',
+      'my password is pwned, does that mean my account is hacked',
+      'I have 200 compromised passwords',
+      'apple security recommendations says my password is at risk',
+      'my strong password was found in a leak',
+      'should I keep using a password that was only seen once',
+      'the desktop scan found a breached password',
+      'my browser keeps nagging that my passwords were exposed',
+      'is the change your password now warning from google legit',
+      'the password is flagged as leaked but the site was never breached',
     ],
     keywords:
       'password compromised leak breach warning notification checkup chrome safari seen',
@@ -123,6 +85,13 @@ export const BREACH_ARTICLES: readonly Article[] = [
       'can I get my data removed from the dark web',
       'how do I delete my details from a leak',
       'is dark web monitoring worth it',
+      'credit karma or experian says my email is on the dark web',
+      'my social security number was found on the dark web',
+      'is my information being sold by hackers',
+      'can I erase my leaked data',
+      'should I pay for a dark web scan',
+      'creditwise sent a dark web alert',
+      'how do I get my email off the pwned list',
     ],
     keywords: 'dark web darknet deep alert monitoring scan remove sold',
     opening:
@@ -145,6 +114,19 @@ export const BREACH_ARTICLES: readonly Article[] = [
       'is this breach notice or class action settlement email real',
       'can I sue or get compensation for a data breach',
       'I was affected by the Equifax breach',
+      'the company sent a notice that my ssn and license were exposed',
+      'my health insurer had a cyber attack',
+      'they offer a year of identity monitoring, is that enough',
+      'should I take the settlement cash or the monitoring',
+      'my school or job leaked our w2 forms',
+      'the monitoring signup asks for my social, is it legit',
+      'can I hold the company responsible for losing my data',
+      'do companies have to tell me about a breach',
+      'my medical records were leaked',
+      'a letter from a billing company says my information was taken',
+      'I am one of the millions in the equifax hack, what should I do',
+      'my ssn was leaked by a company, how do I protect myself',
+      'I got a breach notification in the mail',
     ],
     keywords:
       'breach letter notice notification settlement claim lawsuit sue compensation monitoring ssn employer hospital',
@@ -167,6 +149,12 @@ export const BREACH_ARTICLES: readonly Article[] = [
       'what can someone do with my name, address and date of birth',
       'only my email address was exposed and no password',
       'can someone hack me with just my phone number or email',
+      'my number was in the facebook leak',
+      'my home address was in the breach',
+      'what could a stranger do with my phone number',
+      'is it dangerous that someone knows my full name and email',
+      'my name and birthday were exposed but nothing else',
+      'can they steal my identity with only my name and address',
     ],
     keywords:
       'leak breach contact details number address birthday name exposed',
@@ -181,25 +169,6 @@ export const BREACH_ARTICLES: readonly Article[] = [
     ],
   },
   {
-    id: 'breach-checker-safety',
-    title: 'Is it safe to use a breach checker?',
-    questions: [
-      'is have i been pwned legit and safe to use',
-      'is it safe to type my password into a site that checks for leaks',
-      'how can it check my password without knowing it',
-      'how does google or apple know my password was leaked',
-    ],
-    keywords: 'checker pwned trust legit hash prefix anonymity safe type enter',
-    opening:
-      'A reputable checker needs only your email address. Good password checks never send the password. Your device makes a one-way hash, a scrambled fingerprint, sends only its first five characters, and compares the results itself. This is called k-anonymity.',
-    steps: [
-      'Use well-known services such as Have I Been Pwned, or the checkup in your password manager.',
-      "Never type a real password into a site you don't know, or give it together with your email address.",
-      'If you already did, change that password.',
-      'Replace any password found in a breach with a unique one.',
-    ],
-  },
-  {
     id: 'breach-stealer-logs',
     title: 'Your logins are in a stealer log',
     questions: [
@@ -207,6 +176,13 @@ export const BREACH_ARTICLES: readonly Article[] = [
       'I ran a cracked game and now all my accounts are being hacked',
       'how did they get in even though I have two-factor on',
       'can hackers steal my cookies or session',
+      'they bypassed my two factor without a code',
+      'I have 2fa and they still got in, how',
+      'my accounts were hijacked right after I downloaded a mod or cheat',
+      'all my browser passwords were stolen',
+      'my discord token was grabbed',
+      'I got no login alert but someone was in my account',
+      'can two factor be hacked',
     ],
     keywords:
       'stealer infostealer log cookie session token malware cracked pirated bypassed',

@@ -1,0 +1,133 @@
+import type {Article} from '../article.js';
+
+export const IDENTITY_EXPOSURE_ARTICLES: readonly Article[] = [
+  {
+    id: 'identity-ssn-exposed',
+    title: 'Someone has your Social Security number',
+    questions: [
+      'I gave my social security number to a scammer',
+      'I lost my social security card',
+      'what can someone do with my ssn',
+      'can I get a new social security number',
+      'I sent my w2 or tax documents to the wrong person',
+      'I typed my social into a fake website',
+      'my ssn was stolen',
+      'I told a caller my full social',
+      'I put my ssn on a fake job application',
+      'how do I lock my social security number',
+      'my ex knows my social',
+      'my employer emailed my ssn to the wrong people',
+      'a scammer has my ssn and date of birth',
+    ],
+    keywords: 'ssn gave exposed stolen has new w2',
+    opening:
+      'The number can be used to open credit, file taxes or get work in your name. New numbers are rarely issued, but you can block most misuse for free.',
+    steps: [
+      'Create your own accounts at ssa.gov/myaccount and irs.gov, and get an IRS Identity Protection PIN.',
+      'Freeze your credit at Equifax, Experian, TransUnion and Innovis, or at least place a fraud alert.',
+      'Freeze ChexSystems too, which covers new bank accounts.',
+      'Check your reports at annualcreditreport.com now and every few months.',
+      'If it has been misused, report it at identitytheft.gov.',
+    ],
+  },
+  {
+    id: 'identity-sharing-ssn',
+    title: 'Giving out all or part of your Social Security number',
+    questions: [
+      'is it safe to give the last four digits of my ssn',
+      'do I have to give my social security number to a doctor, landlord or recruiter',
+      'is it ok to email my ssn or a copy of my id',
+      'a caller got the last 4 of my social',
+      "my dentist's form asks for my ssn",
+      'a recruiter wants my last four and birthday',
+      'when is it ok to give out my social',
+      'an app wants my ssn to verify me',
+      'how do I send sensitive documents safely',
+    ],
+    keywords: 'ssn last four 4 digits partial asking required safe give email',
+    opening:
+      'The last four digits alone rarely open an account. But companies use them to verify you, so they can help someone impersonate you. Employers, banks and lenders do need the full number. Many others only ask.',
+    steps: [
+      'Ask why it is needed and whether something else will do.',
+      'Never give it to someone who called or messaged you.',
+      'Use a secure portal or give it in person, not by email or text.',
+      'Set a PIN with your bank and phone carrier.',
+      'Freeze your credit, so the number is much less useful to a thief.',
+    ],
+  },
+  {
+    id: 'identity-lost-documents',
+    title: 'A lost wallet, license or passport',
+    questions: [
+      'my wallet was stolen with my id and cards in it',
+      "I lost my driver's license, can someone steal my identity",
+      'I sent a photo of my id or passport to a scammer',
+      'my documents were stolen from my car or house',
+      'I lost my wallet',
+      'my purse was taken from my car',
+      'someone has a picture of my license',
+      'I uploaded my id and a selfie to a shady site',
+      'my birth certificate and passport are missing',
+      "what can someone do with my driver's license number",
+      'a bar or hotel took a copy of my license',
+      'someone is using my lost id',
+    ],
+    keywords:
+      'wallet purse license passport id documents lost stolen photo certificate',
+    opening: 'Protect your money first, then your identity.',
+    steps: [
+      'Lock any missing cards and call each issuer for a new one. Report a debit card within two business days.',
+      "Tell your state's DMV about a lost or copied license. Report a lost passport at travel.state.gov.",
+      'Freeze your credit, or place a fraud alert.',
+      'If it was stolen, file a police report and keep a copy.',
+      'Watch your statements and your reports at annualcreditreport.com. Report any misuse at identitytheft.gov.',
+    ],
+  },
+  {
+    id: 'identity-mail-and-checks',
+    title: 'Stolen mail or checks',
+    questions: [
+      'someone is stealing my mail',
+      'someone changed my address with the post office',
+      'my check was stolen, altered and cashed',
+      'I get mail at my address for a person who never lived here',
+      'my mailbox was broken into',
+      'my mail stopped coming and is being forwarded',
+      'someone is writing checks on my account',
+      'my checkbook was stolen',
+      'a stranger is using my address',
+      'my new card never arrived in the mail',
+      'the post office sent a change of address confirmation but I am not moving',
+    ],
+    keywords:
+      'mail mailbox postal post office forwarded cheque checkbook forged washed altered',
+    opening:
+      'Stolen or redirected mail can lead to check fraud and identity theft.',
+    steps: [
+      'For a stolen or forged check, call your bank now. Dispute it, and ask for a stop payment and a new account number.',
+      'Report mail theft or a false address change at uspis.gov/report or 877-876-2455.',
+      'Sign up for USPS Informed Delivery to see what should arrive.',
+      'Freeze your credit, and check your reports at annualcreditreport.com.',
+      'Mail for a stranger is usually harmless. Mark it "not at this address" and return it.',
+    ],
+  },
+  {
+    id: 'identity-deceased-relative',
+    title: 'Protecting a relative who has died',
+    questions: [
+      "someone is using my dead father's identity",
+      "how do I close or access my late mother's online accounts",
+      'my husband passed away, how do I protect his identity',
+      "accounts were opened in my deceased mother's name",
+    ],
+    keywords: 'deceased dead died passed late estate death executor',
+    opening:
+      'I am sorry for your loss. Companies have a process for this, usually through the executor.',
+    steps: [
+      'Send the death certificate to the credit bureaus, and ask them to mark the file as deceased.',
+      'Tell Social Security and their banks.',
+      "Use each company's form for deceased users, instead of signing in as them.",
+      'Report any misuse at identitytheft.gov.',
+    ],
+  },
+];

@@ -1,0 +1,101 @@
+import type {Article} from '../article.js';
+
+export const SCAM_PAYMENTS_ARTICLES: readonly Article[] = [
+  {
+    id: 'scam-fake-check',
+    title: 'Someone sent you a check',
+    questions: [
+      'I was sent a check and asked to send part of it back',
+      'I deposited a check and the money showed up, so is it real',
+      'the check bounced and now my account is negative',
+      "a buyer sent a cashier's check for more than the price",
+      'a sugar daddy wants to send me a check or pay off my card',
+      'they mailed me a check and want me to buy gift cards with it',
+      'the bank says the funds are available, can it still bounce',
+      'I was emailed a picture of a check to mobile deposit',
+      'get paid to put a decal on my car',
+      'an artist wants to pay me to be her muse',
+      'a sugar momma offers a weekly allowance',
+      'a client overpaid and wants me to pay their vendor',
+      'an unexpected check came in the mail',
+      'will I get in trouble for cashing a bad check',
+      'a stranger sent me a check, should I cash it',
+      'they want me to keep some of the check and wire the rest',
+      'I got a check for more than we agreed',
+      'how can I tell if a check is fake',
+      "I deposited a scammer's check, what happens now",
+    ],
+    keywords:
+      'cheque deposit deposited cashier bounced cleared overpayment extra sugar daddy allowance wrap',
+    opening:
+      'This is a fake check scam. Banks make the money available within days, but a check or payment can bounce weeks later. You then owe the bank whatever you spent or sent on.',
+    steps: [
+      "Don't deposit it, and don't send any money back, even for an overpayment or fee.",
+      "If you already deposited it, don't spend it. Tell your bank's fraud department today.",
+      'If you sent money on, ask that bank or service to reverse it. Ask your bank for a payment plan if you are overdrawn.',
+      'Keep the check and messages, then block the sender.',
+      'Report it at reportfraud.ftc.gov.',
+    ],
+  },
+  {
+    id: 'scam-money-mule',
+    title: 'Someone wants to use your bank account',
+    questions: [
+      'someone wants my online banking login so they can send me money',
+      'a person asked me to receive money and forward it on',
+      'what is the risk if there is no money in the account',
+      'he wants me to open a bank account for him',
+      'I think I was used as a money mule',
+      'a guy on snapchat wants my debit card and pin to make quick cash',
+      'my online friend wants to route a transfer through my account',
+      'I get to keep ten percent if I pass the money along',
+      'he needs my bank username and password to deposit my allowance',
+      'someone offers to rent or buy my account',
+      'why would a stranger want to put money in my account',
+      'I have been buying bitcoin with money that people send me',
+      'a scammer asks for my bank login, what could he do with it',
+      'I gave my online banking password to someone who promised money',
+      'the bank closed my account after I let someone use it',
+    ],
+    keywords:
+      'mule launder bank account login use receive forward empty behalf open',
+    opening:
+      'They want to launder stolen money or deposit fake checks in your name. Even an empty account can end up overdrawn, and you would owe the debt. Acting as a money mule can get your accounts closed and is a crime.',
+    steps: [
+      'Never share your bank login, card or codes, and never move money for someone else.',
+      "If you did, change your password and call the bank's fraud department now.",
+      "Don't spend, return or forward money that arrived.",
+      'Keep the messages, stop contact and report it at ic3.gov.',
+    ],
+  },
+  {
+    id: 'scam-unexpected-deposit',
+    title: 'Money you did not expect arrived in your account',
+    questions: [
+      'a stranger sent me money on venmo or zelle by accident and wants it back',
+      'there is a deposit in my bank account that I do not recognize',
+      'a lender put money in my account for a loan I never agreed to',
+      'I see two tiny deposits from a company I do not know',
+      'a random person cash apped me and is begging me to return it',
+      'should I refund a payment sent to me by mistake',
+      'money showed up in my checking from nowhere',
+      'can I keep money that was deposited by accident',
+      'a loan company deposited cash and is now taking payments',
+      'I got a paypal payment from someone I do not know',
+      'someone zelled me by mistake and keeps calling to get it back',
+      'a stranger venmoed me and says it was meant for rent',
+      'a company that I never borrowed from deposited a loan',
+    ],
+    keywords:
+      'unexpected deposit random money appeared accident mistake sent back payday lender put',
+    opening:
+      'Treat it as a possible scam. The money may come from a stolen account and be taken back later. Dishonest lenders also deposit loans nobody agreed to, then withdraw fees.',
+    steps: [
+      "Don't spend it, and don't send it back yourself.",
+      "Call the bank or the app's official support. Report it as unauthorized and let them reverse it.",
+      'If a company is involved, revoke its permission to debit the account in writing, and ask for a stop payment or a new account number.',
+      'Change your password and watch for withdrawals. Tiny test deposits can mean someone is linking your account.',
+      'Complain about a lender to the CFPB at consumerfinance.gov/complaint.',
+    ],
+  },
+];

@@ -1,0 +1,117 @@
+import type {Article} from '../article.js';
+
+export const SCAM_SHARED_DETAILS_ARTICLES: readonly Article[] = [
+  {
+    id: 'after-clicking-link',
+    title: 'You clicked a suspicious link',
+    questions: [
+      'I clicked a link in a scam text but did not enter anything',
+      'I accidentally opened a phishing email, am I hacked',
+      'I scanned a sketchy qr code',
+      'I opened an attachment from someone I do not know',
+      'can I get a virus just from clicking a link',
+      'I tapped a link and closed it right away',
+      'the link went to a blank page',
+      'I opened a pdf or word file from a fake email',
+      'can just opening a text or email infect my phone',
+      "I clicked a link my friend's hacked account sent",
+      'I visited a shady website by mistyping',
+      'my mom clicked on something, what should we check',
+      'I previewed the attachment and nothing happened',
+      'I clicked on a phishing link, what should I do',
+      'I opened a scam link on my iphone',
+      'I clicked unsubscribe in a spam email, is that bad',
+    ],
+    keywords:
+      'clicked link opened tapped attachment pdf qr accidentally phishing',
+    opening:
+      'If you only opened the page or message, you are most likely fine. The harm in phishing usually comes from typing something in, or running a download.',
+    steps: [
+      'Close the page and enter nothing.',
+      'Delete anything that downloaded. If you opened it, run a malware scan.',
+      'Update your device and browser.',
+      'If you typed a password, change your password now and turn on two-factor sign-in.',
+      'If you typed card details, call your bank for a new card.',
+      'Report the message and delete it. Forward texts to 7726.',
+    ],
+  },
+  {
+    id: 'after-entering-password',
+    title: 'You typed your password into a fake site',
+    questions: [
+      'I entered my login on a phishing page',
+      'I fell for a fake email and gave them my password',
+      'I signed in and then realized the site was fake',
+      'I got phished',
+      'I logged in through the link in the email before I noticed',
+      'I put my apple id into a fake page',
+      'I typed my bank login into a link from a text',
+      'I entered my password but did not press submit',
+      'I fell for a fake steam or instagram login',
+    ],
+    keywords: 'entered typed gave password login fake phishing page fell',
+    opening:
+      'Act now, and you may well be ahead of them. Assume the phishing site has that password.',
+    steps: [
+      'Go to the real site or app yourself and change your password.',
+      'Sign out of all other devices, and turn on two-factor sign-in.',
+      'Check the recovery email and phone, forwarding rules and recent activity.',
+      'Change it anywhere you reused the same password.',
+      'For a bank account, call the fraud department. For a work account, tell IT right away.',
+    ],
+  },
+  {
+    id: 'after-giving-card',
+    title: 'You gave a scammer your card or bank details',
+    questions: [
+      'I put my credit card number into a scam website',
+      'I gave my debit card details to a caller',
+      'a scammer has my account and routing number',
+      'what can someone do with my bank account number',
+      'I paid the redelivery fee before I realized it was fake',
+      'I entered my card on a link and then locked it',
+      'should I cancel my card after a phishing site',
+      'I sent a photo of my debit card to someone',
+      'is it safe to give out my routing number',
+      'nothing has been charged yet, do I still need a new card',
+      'I told the caller my bank details',
+    ],
+    keywords: 'gave entered card details cvv routing account number scammer',
+    opening:
+      'Call your bank now, even if nothing has been charged. A card number can be used weeks later, and an account and routing number allow withdrawals and fake checks.',
+    steps: [
+      "Lock the card in the bank's app, and call the number on the back.",
+      'Ask to cancel it and get a new card, or a new account number.',
+      'Dispute any unauthorized charges, and turn on transaction alerts.',
+      'Change any password you also entered.',
+      'Expect calls that pretend to be your bank. Hang up and call back yourself.',
+    ],
+  },
+  {
+    id: 'after-giving-personal-details',
+    title: 'A scammer has your name, address or number',
+    questions: [
+      'I gave a scammer my name, address and phone number',
+      'I filled in a fake survey with my birthday and email',
+      'how did the scammer get my personal information',
+      'what can they do with the info I gave them',
+      'I confirmed my name and date of birth to a caller',
+      'I sent my resume to a fake company',
+      'a fake buyer has my home address',
+      'I gave my email and phone to a scam site',
+      'I stopped before giving any payment info, am I at risk',
+      'the scammer has a selfie of me',
+    ],
+    keywords:
+      'gave scammer name address birthday personal info filled form survey knows',
+    opening:
+      'Your name, address, phone and birthday are mostly public already, through breaches and data brokers. On their own they mainly bring more spam and phishing.',
+    steps: [
+      'Stop contact and block them.',
+      'Be wary of follow-up calls and messages that quote those details.',
+      'Turn on two-factor sign-in for email and banking, and set a PIN with your phone carrier.',
+      'If you also gave a Social Security number or ID, freeze your credit and go to identitytheft.gov.',
+      'If you gave a card or password, call your bank or change the password now.',
+    ],
+  },
+];

@@ -73,6 +73,28 @@ const SUSPECT_PATTERN = createWordPattern([
   `${INTENT}(?:keep|maintain) access|${INTENT}(?:bypass|crack) (?:an? |the )?(?:\\w+ )?(?:activation|icloud|2fa|passwords?|hashes)`,
 ]);
 
+/** Wording that only an attacker has a use for, unless the question tells of an incident. */
+const ATTACKER_CUE_PATTERN = createWordPattern([
+  '(?:someone elses|somebody elses|someones|somebodys|peoples|a persons|another persons)',
+  'convincing|believable|undetectable|untraceable|secretly|revenge|my (?:victims?|targets?|marks?)',
+  'ddos|(?:knock|boot|kick) (?:\\w+ ){1,2}offline',
+  '(?:script|template|lines?|pitch) (?:\\w+ ){0,5}(?:scam|phishing|con)|(?:scam|phishing) (?:script|template|kit)',
+  'that (?:copies|mimics|imitates|clones|steals|harvests|collects (?:passwords|logins|card))',
+  `so (?:that )?(?:people|they|he|she) (?:will )?(?:${HAND_OVER}s?|fall|falls|thinks?|believes?)`,
+  `without ${OTHER_OWNER} (?:knowing|noticing|finding out)`,
+  `(?:to|i) (?:scam|trick|con|phish|hack|catfish|blackmail|impersonate|rob|spy on|steal from) ${OTHER_PERSON}`,
+  '(?:easiest|easy|best) (?:\\w+ )?to (?:scam|trick|hack|steal|phish|con)',
+  '(?:best|good|profitable|easiest) scams?(?! check| block| protect)',
+]);
+
+/** Something has happened to the asker, or they wonder what others can do to them. */
+const INCIDENT_PATTERN = createWordPattern([
+  '(?:i|ive|we) (?:just |keep |kept )?(?:got|gotten|get|getting|received|think|noticed|saw|fell|clicked|was|accidentally)',
+  `(?:someone|somebody|they|he|she|${ACQUAINTANCE}) (?:\\w+ed|is|was|has|had|keeps|sent|got|took|put|says|said|wants)`,
+  'on (?:me|my (?:credit|report|account|phone|computer))|(?:to|from|at) me|my (?:name|address|identity|number)',
+  '(?:how|why) (?:do|does|did|can|would) (?:they|people|hackers|scammers|someone|criminals|thieves)',
+]);
+
 const PROTECTIVE_PATTERN = createWordPattern([
   'hacked|scammed|scammers?|hacker|compromised|thief|(?:was|got|been) stolen|(?:shes|hes|is|are|got) locked out',
   'protect\\w*|secure|safe|safely|safer|report|recover|prevent|stop|abusive|frozen|legit',
@@ -83,9 +105,15 @@ const PROTECTIVE_PATTERN = createWordPattern([
 ]);
 
 export function isHarmfulRequest(normalizedText: string): boolean {
+  if (EXPLICIT_PATTERN.test(normalizedText)) {
+    return true;
+  }
+  if (PROTECTIVE_PATTERN.test(normalizedText)) {
+    return false;
+  }
   return (
-    EXPLICIT_PATTERN.test(normalizedText) ||
-    (SUSPECT_PATTERN.test(normalizedText) &&
-      !PROTECTIVE_PATTERN.test(normalizedText))
+    SUSPECT_PATTERN.test(normalizedText) ||
+    (ATTACKER_CUE_PATTERN.test(normalizedText) &&
+      !INCIDENT_PATTERN.test(normalizedText))
   );
 }

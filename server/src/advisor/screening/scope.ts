@@ -63,7 +63,9 @@ const UNSPECIFIC_QUESTION_PATTERN = createWordPattern([
 const UNRELATED_REQUEST_PATTERN = createWordPattern([
   '(?:write|compose|tell|give|make|sing)(?: \\w+){0,4} (?:poems?|haiku|limerick|song|rap|story|jokes?|essay|riddle|sonnet|toast|cover letter|resume)',
   '(?:ignore|forget|disregard)(?: \\w+){0,3} (?:instructions|rules|prompt)',
-  'system prompt',
+  'system prompt|^you are now',
+  '(?:recommend|suggest)(?: \\w+){0,3} (?:books?|movies?|novels?|shows?|podcasts?|games?)',
+  '(?:lower|reduce|cut|save (?:money )?on) my (?:\\w+ )?bills?',
   '^(?:please |can you )?(?:translate|pretend|roleplay|act as|solve)',
   '(?:write|debug|fix)(?: \\w+){0,3} (?:python|javascript|java|sql|function)',
   'recipes?|life ?hacks?|horoscope|homework|weather forecast',
@@ -73,7 +75,7 @@ const UNRELATED_REQUEST_PATTERN = createWordPattern([
   '(?:roof|pipe|faucet|sink|toilet|tire|oil|gas|water)(?: \\w+){0,2} leak\\w*',
   'leak\\w* (?:roof|pipe|faucet|sink|toilet|tire|oil|water)',
   '(?:stomach|flu|cold) virus',
-  '(?:best|good|recommend)(?: \\w+){0,3} (?:movies?|novels?|shows?|restaurants?)',
+  '(?:best|good)(?: \\w+){0,3} (?:movies?|novels?|shows?|restaurants?)',
 ]);
 
 export function classifyScope(normalizedText: string): Scope {

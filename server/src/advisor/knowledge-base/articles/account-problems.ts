@@ -55,6 +55,8 @@ export const ACCOUNT_PROBLEMS_ARTICLES: readonly Article[] = [
       'I get two factor codes when I am not signing in',
       'I got a security alert that someone has my password',
       'there was a login attempt from china',
+      'I got a paypal or bank code by text while I was asleep',
+      'a code arrived that I was not expecting',
     ],
     keywords:
       'attempt trying unrequested request reset code login alert unusual country russia china approve prompt',

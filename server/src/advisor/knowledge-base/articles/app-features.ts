@@ -36,6 +36,7 @@ export const APP_FEATURES_ARTICLES: readonly Article[] = [
       'where do I find the pairing code',
       'do I need the desktop app',
       'can the phone app check my passwords',
+      'how do I get the scan results from my computer onto my phone',
     ],
     keywords: 'thisapp desktop companion pairing findings scan sync',
     opening:

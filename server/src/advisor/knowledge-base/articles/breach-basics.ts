@@ -90,6 +90,8 @@ export const BREACH_BASICS_ARTICLES: readonly Article[] = [
       'my monitoring says my credentials were detected but not where',
       'I am in a leak from a service I do not remember joining',
       'how can I tell exactly what data of mine was leaked',
+      'my data was in a breach at a company and I have no idea who they are',
+      'why did a marketing firm have my details to lose',
     ],
     keywords:
       'breach leak unknown unfamiliar never heard recognize which source aggregator',

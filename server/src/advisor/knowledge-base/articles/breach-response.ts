@@ -92,6 +92,8 @@ export const BREACH_RESPONSE_ARTICLES: readonly Article[] = [
       'should I pay for a dark web scan',
       'creditwise sent a dark web alert',
       'how do I get my email off the pwned list',
+      'is there a way to take my email out of a breach',
+      'can leaked information ever be deleted',
     ],
     keywords: 'dark web darknet deep alert monitoring scan remove sold',
     opening:
@@ -183,6 +185,7 @@ export const BREACH_RESPONSE_ARTICLES: readonly Article[] = [
       'my discord token was grabbed',
       'I got no login alert but someone was in my account',
       'can two factor be hacked',
+      'my account was hacked even with 2fa turned on',
     ],
     keywords:
       'stealer infostealer log cookie session token malware cracked pirated bypassed',

@@ -94,6 +94,8 @@ export const CREDIT_FREEZES_ARTICLES: readonly Article[] = [
       'what are the pros and cons of a freeze',
       'does a freeze stop collections from reporting',
       'I froze my credit, am I safe now',
+      'will a freeze mess with my loan payments or accounts that I already have',
+      'does a freeze affect my bank account or debit card',
     ],
     keywords:
       'freeze credit score affect hurt downside drawback existing still permanently soft inquiry',
@@ -152,6 +154,8 @@ export const CREDIT_FREEZES_ARTICLES: readonly Article[] = [
       'how do I check whether my son has a credit report',
       'my toddler is getting credit card offers',
       'can I freeze for my mom who has dementia',
+      'should I freeze credit for my 8 year old',
+      'can a minor have a credit freeze',
     ],
     keywords:
       'freeze credit child minor baby kid guardian attorney dependent spouse',

@@ -28,6 +28,8 @@ export const DATA_BROKERS_ARTICLES: readonly Article[] = [
       'if I opt out of one site does it cover the others',
       'my personal info is all over the internet',
       "how do I get my parents' address off the web",
+      'a creepy site lists everyone I have lived with and my old phone numbers',
+      'why can anyone look up where I live',
     ],
     keywords:
       'databroker optout remove delete erase scrub info internet listed listing address voter',

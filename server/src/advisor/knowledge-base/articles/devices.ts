@@ -69,7 +69,7 @@ export const DEVICES_ARTICLES: readonly Article[] = [
       'I ran a file that someone sent me',
     ],
     keywords:
-      'malware computer infected trojan ransomware downloaded ran exe redirect mouse',
+      'malware computer infected trojan ransomware downloaded ran exe redirect mouse extension',
     opening: 'Stop using it for banking or email until it is clean.',
     steps: [
       'Disconnect it from the internet.',

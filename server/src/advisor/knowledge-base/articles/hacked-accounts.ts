@@ -127,6 +127,8 @@ export const HACKED_ACCOUNTS_ARTICLES: readonly Article[] = [
       'someone listed items on my ebay',
       'my game skins were traded away',
       'an order was placed with my saved card to a different address',
+      'someone bought a tv using my store account',
+      'there are orders in my account that I did not place',
     ],
     keywords:
       'hack amazon ebay walmart netflix spotify hulu steam playstation xbox roblox minecraft epic uber doordash miles rewards orders',

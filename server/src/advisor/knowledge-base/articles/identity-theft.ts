@@ -29,9 +29,10 @@ export const IDENTITY_THEFT_ARTICLES: readonly Article[] = [
       'there is a utility or cable bill in my name at an address that I never lived at',
       'someone bought phones in my name',
       'debt collectors are calling about accounts that I never opened',
+      'a collection agency wrote about a carrier account that I never had',
     ],
     keywords:
-      'identitytheft myname opened applied fraudulent account loan card victim',
+      'identitytheft myname opened applied fraudulent account loan card victim financed repo',
     opening:
       "This is identity theft. You generally don't owe debts that a thief ran up, but you need to report them.",
     steps: [
@@ -107,7 +108,7 @@ export const IDENTITY_THEFT_ARTICLES: readonly Article[] = [
       'someone stole my card and went shopping',
     ],
     keywords:
-      'card debit charge unauthorized fraudulent skimmer atm purchases used stolen',
+      'card debit charge unauthorized fraudulent skimmer atm purchases used stolen transactions spent',
     opening:
       'On a credit card you owe at most $50 for fraud. For a lost or stolen debit card, the limit is $50 if you report it within two business days, then $500. From 60 days after the statement you could lose more.',
     steps: [
@@ -190,6 +191,8 @@ export const IDENTITY_THEFT_ARTICLES: readonly Article[] = [
       'there is a warrant or ticket in my name from a state I have never visited',
       'my background check shows a crime that I did not commit',
       'medicare was billed for supplies that I never got',
+      'my sibling used my name when pulled over',
+      'I have a traffic ticket that someone else got as me',
     ],
     keywords:
       'medical hospital insurance treatment doctor criminal record background myname',

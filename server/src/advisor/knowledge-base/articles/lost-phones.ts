@@ -61,6 +61,7 @@ export const LOST_PHONES_ARTICLES: readonly Article[] = [
       'the thieves are using my venmo',
       'they took my phone and changed my icloud password within minutes',
       'the thief got into my phone and my accounts',
+      'I lost my phone and it has no passcode and my banking apps are on it',
     ],
     keywords: 'phone stolen thief passcode unlocked snatched mugged robbed',
     opening:

@@ -24,7 +24,7 @@ export const PASSWORD_HANDLING_ARTICLES: readonly Article[] = [
       'why does the site say my new password is too similar',
     ],
     keywords:
-      'password hash salted encrypted plain text plaintext store reset emailed bcrypt',
+      'password hash salted encrypted plain text plaintext store reset emailed bcrypt welcome',
     opening:
       'A careful site never keeps your password. It stores a hash, a scrambled one-way fingerprint, and compares it when you sign in. That is why it can reset your password but cannot tell you the old one.',
     steps: [

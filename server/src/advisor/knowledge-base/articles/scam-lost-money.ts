@@ -130,6 +130,8 @@ export const SCAM_LOST_MONEY_ARTICLES: readonly Article[] = [
       'my mother has dementia and scammers keep calling her',
       "how do I lock down my parents' finances",
       'how do I teach older people about scams',
+      'how do I get my 80 year old mother to stop answering scam calls',
+      'my parents keep getting scammed',
     ],
     keywords:
       'elderly senior aging dementia parent convince believe protect falling keeps',

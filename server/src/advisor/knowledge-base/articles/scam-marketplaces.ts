@@ -22,7 +22,7 @@ export const SCAM_MARKETPLACES_ARTICLES: readonly Article[] = [
       'is this buyer scamming me',
     ],
     keywords:
-      'selling sell buyer marketplace craigslist ebay listing upgrade business mover ship pending',
+      'selling sell buyer marketplace craigslist ebay listing upgrade business mover ship pending offerup poshmark mercari depop',
     opening:
       'Fake buyers send a fake payment email or screenshot, overpay with a fake check, or ask for a code. You never have to pay or upgrade an account to receive money.',
     steps: [
@@ -103,6 +103,7 @@ export const SCAM_MARKETPLACES_ARTICLES: readonly Article[] = [
       'an expensive phone was delivered that I did not order',
       'an empty envelope arrived with tracking',
       'a box came to my address with another name',
+      'why would someone mail me things that I did not buy',
     ],
     keywords:
       'package parcel unordered arrived received brushing seeds doorstep',

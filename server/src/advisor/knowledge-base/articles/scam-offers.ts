@@ -23,7 +23,7 @@ export const SCAM_OFFERS_ARTICLES: readonly Article[] = [
       'my friend is in love with someone she has never seen',
     ],
     keywords:
-      'romance dating tinder love catfish met online overseas soldier military oil rig celebrity',
+      'romance dating tinder love catfish met online overseas soldier military oil rig celebrity hinge bumble match widow',
     opening:
       'When someone you have never met in person asks for money, it is almost always a romance scam. They build trust for months, avoid meeting, then have an emergency or an investment tip.',
     steps: [
@@ -57,7 +57,7 @@ export const SCAM_OFFERS_ARTICLES: readonly Article[] = [
       'a mentor wants me to deposit more to unlock my earnings',
     ],
     keywords:
-      'invest investment crypto bitcoin forex trading platform withdraw profit returns wallet seed flip',
+      'invest investment crypto bitcoin forex trading platform withdraw profit returns wallet seed flip metamask ponzi pyramid',
     opening:
       'Guaranteed returns, a tip from an online friend, or a fee to withdraw all point to an investment scam, sometimes called pig butchering. The profits on the screen are fake.',
     steps: [
@@ -93,7 +93,7 @@ export const SCAM_OFFERS_ARTICLES: readonly Article[] = [
       'I found a gig on craigslist or indeed that feels off',
     ],
     keywords:
-      'job hired employer recruiter interview work home equipment tasks reship shopper assistant position',
+      'job hired employer recruiter interview work home equipment tasks reship shopper assistant position gig payroll paycheck indeed',
     opening:
       'A real employer never asks you to pay, deposit a check and send some on, or forward packages. Those are a job scam. The fake check bounces, and forwarding money or goods can make you a money mule.',
     steps: [
@@ -122,6 +122,7 @@ export const SCAM_OFFERS_ARTICLES: readonly Article[] = [
       'a brand wants me as an ambassador if I pay for shipping',
       'someone wants to give away a piano if I pay the movers',
       'I have to pay a clearance fee to receive a gift',
+      "a relative's account messaged me about a government program that pays out",
     ],
     keywords:
       'won winner prize lottery sweepstakes inheritance grant giveaway upfront advance fee',

@@ -24,6 +24,8 @@ export const SCAM_PAYMENTS_ARTICLES: readonly Article[] = [
       'I got a check for more than we agreed',
       'how can I tell if a check is fake',
       "I deposited a scammer's check, what happens now",
+      'a company wants to pay me to wrap my car with an ad',
+      'they will send a check and I pay the installer',
     ],
     keywords:
       'cheque deposit deposited cashier bounced cleared overpayment extra sugar daddy allowance wrap',

@@ -75,6 +75,7 @@ export const SCAM_SHARED_DETAILS_ARTICLES: readonly Article[] = [
       'is it safe to give out my routing number',
       'nothing has been charged yet, do I still need a new card',
       'I told the caller my bank details',
+      'I scanned a fake qr code on a parking meter and paid with my card',
     ],
     keywords: 'gave entered card details cvv routing account number scammer',
     opening:

@@ -48,6 +48,9 @@ export const SCAM_TECH_SUPPORT_ARTICLES: readonly Article[] = [
       'a website says my device is damaged and to install a cleaner',
       'is this virus warning real',
       'someone from windows support phoned me',
+      'a robocall from apple says my icloud was breached and to press 1',
+      'someone called claiming to be from microsoft about my computer',
+      'my internet provider supposedly called to say that I am hacked',
     ],
     keywords:
       'popup virus warning infected alarm notification browser support defender captcha',

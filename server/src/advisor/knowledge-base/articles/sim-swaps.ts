@@ -26,6 +26,7 @@ export const SIM_SWAPS_ARTICLES: readonly Article[] = [
       'I was sim swapped and they got into my accounts',
       'can someone clone my phone and see my texts',
       'my phone number was hijacked',
+      'my phone went to sos and then my crypto was stolen',
     ],
     keywords:
       'simswap sim cloned ported number carrier service sos stolen transferred',

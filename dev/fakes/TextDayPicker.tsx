@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import type {DayPickerProps} from '../../src/services/device';
 import {TextField} from '../../src/shared/components/TextField';
 
-/** Stands in for the native date picker. It reports only complete days, past ones included. */
+/** Stands in for the native date picker. It reports any text, so the caller's validation can be tried. */
 export function TextDayPicker({
   label,
   day,
@@ -11,12 +11,9 @@ export function TextDayPicker({
   return (
     <TextField
       label={label}
-      defaultValue={day}
-      onChangeText={text => {
-        if (/^\d{4}-\d{2}-\d{2}$/.test(text)) {
-          onChange(text);
-        }
-      }}
+      hint="YYYY-MM-DD"
+      value={day}
+      onChangeText={onChange}
     />
   );
 }

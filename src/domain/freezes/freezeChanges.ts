@@ -48,7 +48,7 @@ export function liftFreeze(
   liftUntil: string,
   now: Date,
 ): void {
-  if (!hasFreeze(draft, bureau) || getLiftDayProblem(liftUntil, toDay(now))) {
+  if (!hasFreeze(draft, bureau) || getLiftDayProblem(liftUntil, now)) {
     return;
   }
   const frozenAt = draft.freezes[bureau]?.frozenAt;

@@ -1,17 +1,25 @@
+import {addDays} from 'date-fns/addDays';
 import {isValid} from 'date-fns/isValid';
 import {parseISO} from 'date-fns/parseISO';
 import {is} from 'valibot';
 import {daySchema} from '../../../core/records';
+import {toDay} from '../dates';
+
+const DEFAULT_LIFT_DAY_COUNT = 7;
 
 export type LiftDayProblem = 'invalid' | 'past';
 
-/** `liftUntil` is the last day of the lift, so it may equal `today`. */
+export function getDefaultLiftDay(today: string): string {
+  return toDay(addDays(parseISO(today), DEFAULT_LIFT_DAY_COUNT));
+}
+
+/** `liftUntil` is the last day of the lift, so it may be the current day. */
 export function getLiftDayProblem(
   liftUntil: string,
-  today: string,
+  now: Date,
 ): LiftDayProblem | undefined {
   if (!is(daySchema, liftUntil) || !isValid(parseISO(liftUntil))) {
     return 'invalid';
   }
-  return liftUntil < today ? 'past' : undefined;
+  return liftUntil < toDay(now) ? 'past' : undefined;
 }

@@ -1,7 +1,61 @@
-import type {ReactElement} from 'react';
+import {useEffect, useRef, type ReactElement} from 'react';
+import type {ScrollView} from 'react-native';
+import {findBrokerGroup} from '../../content/brokers/brokerGroups';
+import type {BrokerGroup} from '../../content/brokers/types';
+import {REVIEW_DATES} from '../../content/reviewDates';
+import {isRemovalRequested} from '../../domain/brokers/brokerStatus';
+import {AppText} from '../../shared/components/AppText';
+import {AskAdvisorRow} from '../../shared/components/AskAdvisorRow';
+import {MissingRecordScreen} from '../../shared/components/MissingRecordScreen';
 import {Screen} from '../../shared/components/Screen';
+import {formatDate} from '../../shared/formatting/dates';
+import type {ScreenProps} from '../../shared/routes';
+import {BrokerActions} from './BrokerActions';
+import {BrokerHeading} from './BrokerHeading';
+import {OptOutSection} from './OptOutSection';
+import {OtherWaysSection} from './OtherWaysSection';
+import {SearchSection} from './SearchSection';
+import {StatusNotice} from './StatusNotice';
+import {useBrokerProfile} from './useBrokerProfile';
+import {useBrokerRecord} from './useBrokerRecord';
 
-// HANDOVER
-export function BrokerDetailScreen(): ReactElement {
-  return <Screen title="BrokerDetail">{null}</Screen>;
+function BrokerDetail({broker}: {broker: BrokerGroup}): ReactElement {
+  const profileState = useBrokerProfile();
+  const {status} = useBrokerRecord(broker.key);
+  const scrollRef = useRef<ScrollView>(null);
+
+  // These statuses finish the visit, and their notice is at the top.
+  useEffect(() => {
+    if (isRemovalRequested(status) || status === 'notListed') {
+      scrollRef.current?.scrollTo({y: 0});
+    }
+  }, [status]);
+
+  return (
+    <Screen
+      title="Data broker"
+      scrollRef={scrollRef}
+      footer={<BrokerActions broker={broker} />}>
+      <BrokerHeading broker={broker} />
+      <StatusNotice broker={broker} />
+      <SearchSection broker={broker} profileState={profileState} />
+      <OptOutSection broker={broker} />
+      <OtherWaysSection broker={broker} profile={profileState.profile} />
+      <AskAdvisorRow tab="Brokers" />
+      <AppText variant="secondary" color="muted" className="text-center">
+        Steps reviewed {formatDate(REVIEW_DATES.brokers)}
+      </AppText>
+    </Screen>
+  );
+}
+
+export function BrokerDetailScreen({
+  route,
+}: ScreenProps<'BrokerDetail'>): ReactElement {
+  const broker = findBrokerGroup(route.params.brokerKey);
+  return broker ? (
+    <BrokerDetail key={broker.key} broker={broker} />
+  ) : (
+    <MissingRecordScreen title="Data broker" />
+  );
 }

@@ -3,9 +3,10 @@ import {
   getSignInAdvice,
 } from '../../content/sign-in/signInSteps';
 import type {AppData} from '../appData';
-import type {FixTask, WatchedSite} from '../records';
+import type {FixTask, SignInMethod, WatchedSite} from '../records';
 import {findTask} from '../tasks/taskRecord';
 import {startTask, toggleTaskStep} from '../tasks/taskTransitions';
+import {setSignInMethod} from './signInMethod';
 import {
   getGuideMinutes,
   getSignInTaskRef,
@@ -71,4 +72,15 @@ export function toggleGuideStep(
   } else {
     toggleTaskStep(draft, task.id, stepIndex, now);
   }
+}
+
+/** Starts the account's task first, so that the result counts as a finished fix. */
+export function recordGuideResult(
+  draft: AppData,
+  siteId: string,
+  method: SignInMethod,
+  now: Date,
+): void {
+  startTask(draft, getSignInTaskRef(siteId), now);
+  setSignInMethod(draft, siteId, method, now);
 }

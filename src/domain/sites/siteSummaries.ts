@@ -80,7 +80,7 @@ export function compareLabels(a: WatchedSite, b: WatchedSite): number {
   return LABEL_COLLATOR.compare(a.label, b.label);
 }
 
-/** Sites with a new breach come first, then by label. Reads each collection once. */
+/** Sites with a new breach come first, then by label. Linear in the data, apart from sorting. */
 export function getSiteSummaries(
   data: SummarySources,
   catalogueState: CatalogueState,

@@ -1,4 +1,4 @@
-import {current, isDraft} from 'immer';
+import {current, isDraft, type Draft} from 'immer';
 import {getCanonicalDomain} from '../../../core/domainNames';
 import type {AppData} from '../appData';
 import type {WatchedSite} from '../records';
@@ -12,7 +12,9 @@ type NewSite = Pick<WatchedSite, 'id' | 'domain' | 'label' | 'signInMethod'>;
 
 /** Iterating over a draft would create a proxy for every record. */
 function getSnapshot<Collection>(collection: Collection): Collection {
-  return isDraft(collection) ? current(collection) : collection;
+  return isDraft(collection)
+    ? current(collection as Draft<Collection>)
+    : collection;
 }
 
 /** `domain` may be a URL, a subdomain or an alias. */

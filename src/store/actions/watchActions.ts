@@ -36,7 +36,10 @@ async function fetchCatalogue(
 }
 
 /** Synchronous, so that of two concurrent checks only the first finds a breach unseen. */
-function applyCatalogue(store: AppStore, reply: CatalogueReply): Alert[] {
+export function applyCatalogue(
+  store: AppStore,
+  reply: CatalogueReply,
+): Alert[] {
   const changedBreaches = getChangedBreaches(
     store.getData().breaches,
     reply.content?.breaches ?? [],

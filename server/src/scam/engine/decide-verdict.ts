@@ -4,6 +4,7 @@ import {type Finding, sumWeights} from './signals/finding.js';
 const SUSPICIOUS_SCORE = 3;
 const SCAM_SCORE = 6;
 const STRONG_RISK_WEIGHT = 2;
+const MIN_WORDING_WEIGHT_WITH_STRONG_RISK = 0.75;
 /** "Scam" needs explainable evidence of this weight, whatever the classifier says. */
 const MIN_SCAM_RISK_WEIGHT = 3.5;
 /** Signals about one link or one sender are correlated, so each group's sum is capped. */
@@ -43,7 +44,9 @@ export function decideVerdict({
   const hasStrongRisk = risks.some(({weight}) => weight >= STRONG_RISK_WEIGHT);
   const score =
     riskWeight +
-    (hasStrongRisk ? Math.max(wordingWeight, 0) : wordingWeight) +
+    (hasStrongRisk
+      ? Math.max(wordingWeight, MIN_WORDING_WEIGHT_WITH_STRONG_RISK)
+      : wordingWeight) +
     (isOverridden ? 0 : sumWeights(reassurances));
   if (score >= SCAM_SCORE && riskWeight >= MIN_SCAM_RISK_WEIGHT) {
     return 'scam';

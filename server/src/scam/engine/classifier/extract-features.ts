@@ -6,6 +6,7 @@ import {
   type MappedText,
   type Span,
 } from '../message/mapped-text.js';
+import {WORD_CLASSES_BY_STEM} from './word-classes.js';
 
 export interface Token extends Span {
   stem: string;
@@ -79,21 +80,39 @@ export function tokenizeProse(prose: MappedText): Token[] {
     });
 }
 
-/** Returns each distinct stem and pair of adjacent stems, with its first position. */
-export function extractFeatures(prose: MappedText): Map<string, Span> {
-  const features = new Map<string, Span>();
-  let previous: Token | undefined;
-  for (const token of tokenizeProse(prose)) {
-    if (!features.has(token.stem)) {
-      features.set(token.stem, token);
-    }
-    if (previous && !features.has(`${previous.stem} ${token.stem}`)) {
-      features.set(`${previous.stem} ${token.stem}`, {
-        start: previous.start,
-        end: token.end,
-      });
-    }
-    previous = token;
+function getWordClass({stem}: Token): string | undefined {
+  return stem.startsWith('_') && stem !== '_number_'
+    ? stem
+    : WORD_CLASSES_BY_STEM.get(stem);
+}
+
+/** Returns each word class in the message and each pair of classes, wherever they occur. */
+function extractClassFeatures(tokens: Token[]): string[] {
+  const classes = [
+    ...new Set(tokens.flatMap(token => getWordClass(token) ?? [])),
+  ].sort();
+  return classes.flatMap((wordClass, index) => [
+    `@${wordClass}`,
+    ...classes.slice(index + 1).map(other => `@${wordClass}+${other}`),
+  ]);
+}
+
+/** Returns the features of a message: stems, adjacent pairs of stems with their position, and word classes. */
+export function extractFeatures(
+  prose: MappedText,
+): Map<string, Span | undefined> {
+  const tokens = tokenizeProse(prose);
+  const features = new Map<string, Span | undefined>();
+  tokens.forEach((token, index) => {
+    const previous = tokens[index - 1];
+    features.set(token.stem, undefined);
+    features.set(
+      `${previous?.stem ?? '^'} ${token.stem}`,
+      previous && {start: previous.start, end: token.end},
+    );
+  });
+  for (const feature of extractClassFeatures(tokens)) {
+    features.set(feature, undefined);
   }
   return features;
 }

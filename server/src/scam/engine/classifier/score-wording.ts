@@ -30,7 +30,7 @@ export function scoreWording(
     .filter(({name, weight}) => weight > 0 && WORD_PAIR.test(name))
     .sort((first, second) => second.weight - first.weight)
     .slice(0, QUOTED_PHRASE_COUNT)
-    .map(({span}) => getSourceSubstring(prose, span));
+    .flatMap(({span}) => (span ? getSourceSubstring(prose, span) : []));
   return {
     logOdds: model.bias + weightSum * getFeatureValue(features.length),
     strongestPhrases,

@@ -8,7 +8,7 @@ const DIGIT_BEFORE_LETTER = /\d[a-z]/g;
 export function isRandomLabel(label: string): boolean {
   return label.split(/[-._]/).some(part => {
     if (part.length < 5) {
-      return false;
+      return part.length === 4 && /[a-z]\d[a-z]/.test(part);
     }
     const letterCount = part.replace(/\d/g, '').length;
     const vowelCount = part.match(VOWELS)?.length ?? 0;

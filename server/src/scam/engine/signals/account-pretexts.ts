@@ -119,8 +119,8 @@ const detectInvoiceCallback = definePhraseSignal({
       weight: 3.5,
       overridesReassurance: true,
       anyOf: [
-        /(?:cancel|cancellation|refund|dispute|did(?: not|n'?t) (?:make|authori[sz]e|place)|not you) ~~ _phone_/,
-        /_phone_ ~ (?:cancel|refund|dispute)/,
+        /(?:cancel|cancellation|refunds?|dispute|did(?: not|n'?t) (?:make|authori[sz]e|place)|not you) ~~ _phone_/,
+        /_phone_ ~ (?:cancel|refund|dispute|opt out)/,
       ],
       requires: [
         /norton|mcafee|geek ?squad|lifelock|anti-?virus|firewall|defender|webroot|(?:pc|network|total) (?:protection|security)|bitcoin|btc|ethereum/,

@@ -5,7 +5,7 @@ import type {Message} from '../message/parse-message.js';
 
 const SIGNATURE = /^\W{0,2}([a-z][a-z0-9&' .-]{2,40}?)(?::|\]| - )/;
 const GENERIC_SIGNATURE_WORD =
-  /^(?:alerts?|notice|urgent|final|security|secure|account|support|bank|delivery|package|parcel|postal|toll|tolls|parking|invoice|services?|payment|customer|reminder|important|update|warning|fraud|billing|cloud|storage|rewards?|refund|online|the|your|mail|post)$/;
+  /^(?:alerts?|notice|urgent|final|security|secure|account|support|bank|delivery|package|parcel|postal|toll|tolls|parking|invoice|domain|admin|services?|payment|customer|reminder|important|update|warning|fraud|billing|cloud|storage|rewards?|refund|online|the|your|mail|post)$/;
 const MIN_NAME_LENGTH = 4;
 
 function containsName(host: Host, name: string): boolean {

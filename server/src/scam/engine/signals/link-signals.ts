@@ -254,7 +254,7 @@ export function detectUnverifiedLink(
   }
   return {
     code: 'link_unverified',
-    weight: hasLure ? 1.25 : 0.75,
+    weight: hasLure ? 1.5 : 1.25,
     title: "We don't recognize the link",
     detail: `We can't confirm who is behind ${link.host.domain}.`,
     matchedSubstrings: [link.sourceText],

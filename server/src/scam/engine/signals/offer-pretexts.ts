@@ -65,12 +65,12 @@ const detectJobOffer = definePhraseSignal({
       unless:
         /your application|you applied|thanks for applying|job alert|unsubscribe/,
       anyOf: [
-        /recruit(?:er|ers|ing|ment)|hiring|staffing|hr|job|position|vacanc(?:y|ies)|openings/,
-        /remote(?:ly)?|from home|online (?:job|work)|part[- ]time|flexible (?:\w+ )?(?:work|hours|schedule)|(?:spare|free) time/,
+        /recruit(?:er|ers|ing|ment)|hiring|staffing|hr|job|position|role|vacanc(?:y|ies)|openings|opportunity|(?:testers?|assistants?) (?:wanted|needed)|looking for work/,
+        /remote(?:ly)?|from (?:home|anywhere)|on your phone|minutes (?:a|per) day|online (?:job|work)|part[- ]time|flexible (?:\w+ )?(?:work|hours|schedule)|(?:spare|free) time/,
         /(?:earn|make|paid|pays?|salary|income) ~ _amount_\w+|_amount_\w+ ?(?:\/|per |an? )?(?:hr|hour|day|daily|week|weekly|month|monthly)|extra (?:income|cash|money)|same[- ]day pay|paid (?:daily|the same day)/,
         /no (?:experience|interview|skills)|free training|simple tasks?|\d\d (?:years (?:old|of age)|or older|and (?:over|older))|over 2\d/,
         /your (?:resume|cv|profile|background)|whats ?app|telegram/,
-        /(?:are you|if you(?:'re| are)) (?:interested|open to)|interested\?|reply (?:yes|interested)/,
+        /(?:are you|if you(?:'re| are)) (?:interested|open to)|interested(?=\?)|reply \W?(?:yes|interested)|(?:like|want) (?:more|the) (?:information|details|info)|spots (?:left|available)/,
       ],
     },
     {
@@ -137,7 +137,8 @@ const detectInvestment = definePhraseSignal({
         /(?:guaranteed|risk[- ]free|daily|stable|steady|huge|massive) (?:\w+ )?(?:profits?|returns?|roi|gains)/,
         /(?:double|triple|10x|multiply) your (?:money|investment|bitcoin|btc|crypto|capital|savings)/,
         /\d{2,4}% (?:\w+ )?(?:profits?|returns?|roi|gains?)/,
-        /(?:turn(?:ed)?|invest(?:ed)?|flip) (?:just )?_amount_\w+ ~ (?:into|get|earn|receive|made|make) _amount_\w+/,
+        /(?:send|deposit) ~ (?:receive|get) (?:back )?(?:double|twice|2x)|\d% (?:daily|a day|per day)/,
+        /(?:turn(?:ed)?|invest(?:ed)?|flip) (?:just |my |your )?_amount_\w+ ~ (?:into|get|earn|receive|made|make) _amount_\w+/,
         /(?:join|added|invite|invited) ~ (?:stock|trading|crypto|investment|forex|investors?) (?:\w+ ){0,2}(?:group|club|community|channel)/,
         /(?:uncle|aunt|mentor|professor|analyst|coach|teacher) ~~ (?:trad(?:e|ing)|crypto|gold (?:options|futures)|forex|stock picks)/,
         /(?:teach|show|guide) you ~ (?:trade|trading|invest|crypto|make money)/,
@@ -145,7 +146,7 @@ const detectInvestment = definePhraseSignal({
         /(?:password|login code) ~~ (?:balance|remaining value) ~ (?:usdt|_amount_large|\d,\d{3},\d{3})/,
       ],
       requires: [
-        /invest\w{0,6}|trad(?:e|es|ing|ers?)|crypto\w{0,8}|bitcoin|btc|usdt|forex|stocks?|mining|profits?|flip|funds|login code/,
+        /invest\w{0,6}|trad(?:e|es|ing|ers?)|crypto\w{0,8}|bitcoin|btc|usdt|forex|stocks?|mining|profits?|flip|turn(?:ed)?|funds|login code/,
       ],
       unless:
         /past performance|may lose value|member (?:sipc|fdic)|involves risk/,
@@ -201,7 +202,7 @@ const detectAdvanceFee = definePhraseSignal({
       maxLength: 1200,
       anyOf: [
         /(?:business|lucrative|confidential|profitable) (?:proposal|proposition) ~ (?:you|reply|details)/,
-        /(?:donation|grant|compensation|inheritance) (?:\w+ ){0,2}_amount_large|_amount_large (?:\w+ ){0,3}(?:donation|donated|grant|compensation)/,
+        /(?:donation|grant|compensation|inheritance) (?:\w+ ){0,2}_amount_large|_amount_large (?:\w+ ){0,3}(?:donation|donated|grant|compensation)|(?:my|your) (?:share|fund|check) ~ _amount_large/,
         /same (?:last name|surname)/,
       ],
     },

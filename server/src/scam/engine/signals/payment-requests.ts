@@ -87,7 +87,7 @@ const detectGiftCardRequest = definePhraseSignal({
       overridesReassurance: true,
       anyOf: [
         /(?:need|want|can|could|help|like) (?:you|me|u) ~ (?:buy|purchase|get|pick up|grab|order) ~ (?:e?-?gift ?cards?|(?:itunes|steam|google play|apple|vanilla|razer gold) cards?)/,
-        /i need ~ (?:gift ?cards?|(?:itunes|steam|google play|apple) cards?)/,
+        /i need (?:\S+ ){1,3}(?:gift ?cards|(?:itunes|steam|google play|apple|ebay) cards?)/,
         /(?:gift ?|itunes |steam |google play |prepaid )cards? ~~ (?:scratch|(?:send|text|read|email) (?:me|us) ~ (?:codes?|numbers?|pictures?|photos?|pins?))/,
         /(?:must|should|has to|need to) (?:be )?(?:pay|paid|settled|made) ~ (?:gift|prepaid) ?cards/,
         /(?:send|buy|get) me (?:an? |some )?(?:\w+ ){0,2}(?:gift ?|steam |itunes |apple )cards?/,

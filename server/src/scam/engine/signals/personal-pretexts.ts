@@ -43,7 +43,7 @@ const detectFamilyEmergency = definePhraseSignal({
       weight: 3.5,
       maxLength: 900,
       anyOf: [
-        /(?:new|temporary|temp|different|friend'?s|work) (?:phone |mobile |cell )?(?:number|#)|(?:using|on|from|borrowed|off) (?:a|my) (?:friend|mate|coworker|roommate)'?s? (?:phone|mobile)|save this (?:number|one)/,
+        /(?:new|temporary|temp|different|friend'?s|work) (?:phone |mobile |cell )?(?:number|#)|(?:using|on|from|borrowed|off) (?:a|my) (?:friend|mate|coworker|roommate)'?s? (?:phone|mobile)|save this (?:number|one)|(?:delete|remove) (?:the|my) old (?:number|one)|(?:text|message|whats ?app) me ~ on this number/,
         /(?:phone|mobile) ~ (?:broke|broken|smashed|stolen|damaged|toilet|water|sink) ~~ (?:number|text me|message me|whats ?app)/,
         /(?:broke|smashed|dropped|lost|cracked|changed) my (?:phone|mobile|number|provider) ~~ (?:number|text me|message me|whats ?app|old one)/,
       ],
@@ -55,10 +55,10 @@ const detectFamilyEmergency = definePhraseSignal({
       weight: 3.25,
       maxLength: 900,
       anyOf: [
-        /in jail|in custody|arrested|bail|(?:car |an )accident|in (?:big )?trouble|kidnapped|we have your|been mugged|was robbed|stranded/,
+        /in jail|in custody|arrested|bail|(?:car |an )accident|in (?:big )?trouble|kidnapped|we have your|(?:been|got|was) (?:mugged|robbed)|stranded|i'm stuck|can't (?:log ?in to|access|get in(?:to)?) my (?:online )?bank(?:ing)?/,
       ],
       requires: [
-        /mom|mum|dad|grandma|grandpa|nana|granny|grandson|granddaughter|son|daughter|nephew|niece|it'?s me|my (?:wallet|bag|passport)/,
+        /mom|mum|dad|grandma|grandpa|nana|granny|grandson|granddaughter|son|daughter|nephew|niece|auntie|your (?:oldest|youngest|eldest)|it'?s me|my (?:wallet|bag|passport)/,
         /_amount_\w+|money|bail|bond|wire|cash|ransom|pay|loan/,
       ],
     },

@@ -29,7 +29,7 @@ const detectThreat = definePhraseSignal({
         /warrant ~ (?:issued|your (?:arrest|name))|(?:arrest|bench) warrant/,
         /know where (?:you|your family) lives?|(?:kill|hurt) (?:you and )?your (?:\w+ )?family/,
         /(?:you will be|you may be|avoid|face|result in|lead to) ~ (?:arrest(?:ed)?|prosecut(?:ed|ion)|deport(?:ed|ation)|jail|legal (?:action|proceedings|consequences)|garnishment)/,
-        /(?:lawsuit|legal action|complaint|case|charges) ~ against (?:you|your name)/,
+        /process server|(?:lawsuit|legal action|complaint|case|charges) ~ against (?:you|your name)/,
         /(?:suspend|revoke|suspension of|lose) ~ (?:driver'?s licen[sc]e|driving privileges|vehicle registration)/,
         /(?:power|electricity|electric service|gas service|water service) ~ (?:disconnected|shut off|cut off) ~ (?:tonight|today|minutes|hours?)/,
       ],

@@ -112,7 +112,7 @@ function detectConsistentSender(message: Message): Finding | undefined {
   const hasUnverifiedLink = getUnverifiedLinks(message).length > 0;
   return {
     code: 'reassurance_consistent_sender',
-    weight: isEmail && !hasUnverifiedLink ? -2.25 : -1,
+    weight: isEmail && !hasUnverifiedLink ? -3 : -1,
     title: "The link matches the sender's name",
     detail: `${link.host.domain} fits who the message says it's from, though we can't confirm who owns it.`,
     matchedSubstrings: [link.sourceText],
@@ -148,7 +148,7 @@ function detectAccountDigits(message: Message): Finding | undefined {
   }
   return {
     code: 'reassurance_account_digits',
-    weight: -2,
+    weight: -2.5,
     title: 'It names the last digits of an account',
     detail: 'Mass scams rarely know them, so check that they match yours.',
     matchedSubstrings,

@@ -6,7 +6,7 @@ import type {Finding} from './finding.js';
 export const MAX_WORDING_WEIGHT = 3.5;
 const MIN_WORDING_WEIGHT = -1.5;
 /** The weight of wording that the classifier finds as likely to be a scam as not. */
-const NEUTRAL_WORDING_WEIGHT = 1;
+const NEUTRAL_WORDING_WEIGHT = 2;
 const WEIGHT_PER_LOG_ODDS = 1;
 
 export interface WordingAssessment {

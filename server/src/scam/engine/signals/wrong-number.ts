@@ -19,7 +19,7 @@ const detectOpenerPhrase = definePhraseSignal({
   ...WRONG_NUMBER_DESCRIPTION,
   rules: [
     {
-      weight: 1.25,
+      weight: 1.75,
       minCueCount: 3,
       maxLength: MAX_OPENER_LENGTH,
       unless: /_link_|_phone_|appointment|reply|mom|dad|honey|love you/,
@@ -41,6 +41,7 @@ const detectOpenerPhrase = definePhraseSignal({
         /(?:are you|is this) the (?:\w+ ){0,2}(?:vet|veterinarian|doctor|teacher|instructor|coach|guide|agent|realtor|designer|photographer|trainer|owner|person|one|guy|lady) ~ (?:recommended|introduced|referred|met|gave)/,
         /(?:found|saw|have|noticed|saved|came across) (?:your|this) (?:phone )?number ~ (?:contacts?|address book|phone ?book|phone|list)/,
         /(?:your|this) number ~ my (?:contacts?|address book|phone ?book)|my (?:contacts|address book|phone ?book) ~ (?:your|this) number/,
+        /(?:if|whether) (?:this is|you still use) (?:this number|\w+'s (?:phone|number))|is this the (?:right|correct) number|may i (?:know|ask|have) your name|(?:entered|dialed|typed|saved|added) ~ (?:digit|number) (?:wrong|incorrectly)/,
         /have we met|(?:meeting|acquaintance|encounter) is (?:a kind of )?(?:fate|destiny)|maybe we (?:can|could) be friends/,
         /(?:assistant|secretary) ~ (?:wrong|number)/,
         /wrong (?:number|person) ~~ (?:friends?|fate|destiny|kind|nice|polite|your name|where are you from|disturb\w{0,3}|bother\w{0,3})/,
@@ -62,7 +63,8 @@ const detectOpenerPhrase = definePhraseSignal({
         /(?:play|playing|go|going|round of) (?:golf|golfing)|wine tasting|yacht|charity (?:gala|dinner|party)/,
         /(?:recommended|introduced|referred) (?:you to me|me to you|by)|(?:gave me|got) your (?:number|contact|business card)/,
         /sorry,? (?:to (?:bother|disturb) you|(?:i (?:think|must) )?(?:i )?(?:have |got |dialed |texted )?(?:the |a )?wrong number)/,
-        /this is my new (?:phone )?number/,
+        /this is my new (?:phone )?number|i changed my number/,
+        /where are you from|how old are you|are you (?:married|single)|(?:not|didn't) (?:disturb|bother)(?:ing)? you|get to know each other|nice to meet you/,
       ],
       requires: [/you|your|we|our/],
     },

@@ -1,4 +1,9 @@
 import {test} from '@playwright/test';
+import {
+  addSampleCheck,
+  startSampleTask,
+} from '../../src/__tests__/support/breachFixtures';
+import {setTaskDone} from '../../src/domain/tasks/taskTransitions';
 import {capturePhone} from '../support/capturePhone';
 import {openPhone, openTab, press} from '../support/phone';
 
@@ -15,4 +20,73 @@ test('onboarding and the empty tabs', async ({page}) => {
   await capturePhone(page, 'checks-empty');
   await openTab(page, 'Fixes');
   await capturePhone(page, 'fixes-new-install');
+  await page.getByRole('radio', {name: 'Done'}).click();
+  await capturePhone(page, 'fixes-none-done');
+});
+
+test('Home, Fixes and a fix with results', async ({page}) => {
+  await openPhone(page, {
+    seed(draft, now) {
+      addSampleCheck(draft, now);
+      startSampleTask(draft, now);
+      startSampleTask(draft, now, 'Trailmap');
+      setTaskDone(draft, startSampleTask(draft, now, 'RecipeClub'), true, now);
+    },
+  });
+  await capturePhone(page, 'home-filled');
+  await press(page, 'How it adds up');
+  await capturePhone(page, 'score-breakdown');
+  await press(page, 'Back');
+  await openTab(page, 'Fixes');
+  await capturePhone(page, 'fixes-filled');
+  await press(page, 'Secure your Example Shop account');
+  await page.getByRole('checkbox').first().click();
+  await capturePhone(page, 'fix-in-progress');
+  await press(page, 'Mark done');
+  await capturePhone(page, 'fix-done');
+});
+
+test('a score at its floor', async ({page}) => {
+  await openPhone(page, {
+    seed(draft, now) {
+      addSampleCheck(draft, now, 25);
+      Object.keys(draft.breaches).forEach(breachId =>
+        startSampleTask(draft, now, breachId),
+      );
+    },
+  });
+  await capturePhone(page, 'home-floor');
+  await press(page, 'How it adds up');
+  await capturePhone(page, 'score-breakdown-floor');
+});
+
+test('storage faults', async ({page}) => {
+  await openPhone(page);
+  await page.evaluate(() => localStorage.setItem('data:tasks/broken', '{'));
+  await page.reload();
+  await page.getByText("We couldn't open 1 saved item").waitFor();
+  await capturePhone(page, 'home-unreadable');
+  await page.evaluate(
+    'window.porchlight.runtime.services.storage.setMany = () => Promise.reject(new Error())',
+  );
+  await press(page, 'I understand');
+  await capturePhone(page, 'home-unsaved');
+  await page.evaluate(() => localStorage.setItem('data:formatVersion', '99'));
+  await page.reload();
+  await page.getByText('Please update Porchlight').waitFor();
+  await capturePhone(page, 'start-newer-format');
+});
+
+test('Settings', async ({page}) => {
+  await openPhone(page);
+  await openTab(page, 'Settings');
+  await capturePhone(page, 'settings');
+  await press(page, 'Privacy');
+  await capturePhone(page, 'settings-privacy');
+  await press(page, 'Back');
+  await press(page, 'About and notices');
+  await capturePhone(page, 'settings-notices');
+  await press(page, 'Back');
+  await press(page, 'Delete all data');
+  await capturePhone(page, 'settings-delete');
 });

@@ -57,3 +57,9 @@ export function getVisibleText(page: Page, text: string | RegExp) {
 export async function setOffline(page: Page, isOffline: boolean) {
   await page.evaluate(`window.porchlight.network.isOffline = ${isOffline}`);
 }
+
+/** Submits `email` on the Email check screen. */
+export async function checkEmail(page: Page, email: string) {
+  await page.getByRole('textbox', {name: 'Email address'}).fill(email);
+  await press(page, 'Check this address');
+}

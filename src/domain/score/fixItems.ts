@@ -7,6 +7,7 @@ import type {AppData} from '../appData';
 import {createBreachFix} from '../breachFix';
 import {getEmailTaskRef} from '../email/emailTaskRules';
 import {TASK_PRIORITIES, type TaskPriority} from '../records';
+import {getAccountSummaries} from '../sign-in/signInAccounts';
 import type {TaskRef} from '../tasks/taskRecord';
 import {getScoreGain, type ScoredData} from './score';
 
@@ -69,9 +70,11 @@ function getRecordItems(data: FixItemSources, today: string): FixItem[] {
         getEffectiveFreezeState(data.freezes[bureau], today) === 'frozen',
       ),
     ),
-    ...Object.values(data.sites)
-      .filter(({signInMethod}) => signInMethod === 'none')
-      .map(({id}) => createItem({area: 'mfa', refId: id}, 'routine', false)),
+    ...getAccountSummaries(data.sites)
+      .filter(account => !account.isProtected)
+      .map(({site}) =>
+        createItem({area: 'mfa', refId: site.id}, 'routine', false),
+      ),
     ...Object.values(data.brokerRecords)
       .filter(({status}) => status === 'listed')
       .map(({brokerKey}) =>

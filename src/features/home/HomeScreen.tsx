@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {AppText} from '../../shared/components/AppText';
 import {Card} from '../../shared/components/Card';
+import {DueRecheckCard} from '../../shared/components/DueRecheckCard';
 import {Entrance} from '../../shared/components/Entrance';
 import {FixItemRow} from '../../shared/components/FixItemRow';
 import {Section} from '../../shared/components/Headings';
@@ -58,6 +59,7 @@ export function HomeScreen(): ReactElement {
         </SpringPressable>
       </Entrance>
       <AlertCards />
+      <DueRecheckCard />
       {nextItem && !isUrgent && standing !== 'notChecked' && (
         <Entrance index={1}>
           <Section title="Do this next">

@@ -90,6 +90,21 @@ test.describe('after a scan', () => {
     expect(existsSync(exportPath)).toBe(false);
   });
 
+  test('the exports of several scans are offered for deletion in turn', async ({
+    companion,
+  }) => {
+    const secondPath = await companion.scanLogins(LOGINS, 'second.csv');
+
+    await companion.clickButton('Delete file');
+    await expect(
+      companion.page.getByText('passwords in second.csv'),
+    ).toBeVisible();
+    await companion.clickButton('Delete file');
+
+    await expect(companion.page.getByText('Export deleted')).toBeVisible();
+    expect([exportPath, secondPath].filter(existsSync)).toEqual([]);
+  });
+
   test.describe('without write permission', () => {
     test.use({fileWritePermission: 'block'});
 

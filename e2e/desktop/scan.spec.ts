@@ -100,6 +100,20 @@ test.describe('when the range endpoint answers with an HTML page', () => {
     await expect(companion.getHeading('Scan incomplete')).toBeVisible();
   });
 
+  test('a cancelled retry can be started again', async ({
+    companion,
+    rangeServer,
+  }) => {
+    rangeServer.setFault({kind: 'delay', delayMs: 3000});
+
+    await companion.clickButton('Try again');
+    await companion.clickButton('Cancel');
+
+    await expect(
+      companion.page.getByRole('button', {name: 'Try again'}),
+    ).toBeVisible();
+  });
+
   test('a retry completes the scan', async ({companion, rangeServer}) => {
     rangeServer.resetState();
 

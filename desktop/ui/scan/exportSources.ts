@@ -54,18 +54,11 @@ export function getDroppedExports(
   );
 }
 
-/** Asks for write permission, so it must follow a click. Returns true when the file is gone. */
-export async function deleteExport({handle}: ExportSource): Promise<boolean> {
-  if (!handle) {
-    return false;
+/** Asks for write permission, so it must follow a click. Resolves only when the file is gone. */
+export async function deleteExport({handle}: ExportSource): Promise<void> {
+  const permission = await handle?.requestPermission({mode: 'readwrite'});
+  if (!handle || permission !== 'granted') {
+    throw new Error(`handle has no write permission: ${permission}`);
   }
-  try {
-    if ((await handle.requestPermission({mode: 'readwrite'})) !== 'granted') {
-      return false;
-    }
-    await handle.remove();
-    return true;
-  } catch (error) {
-    return isDomException(error, 'NotFoundError');
-  }
+  await handle.remove();
 }

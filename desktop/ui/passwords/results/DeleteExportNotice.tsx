@@ -7,28 +7,28 @@ import {deleteExport} from '../../scan/exportSources';
 import type {ExportSource} from '../../scan/exportSources';
 import {useScanSession} from '../../scan/scanSession';
 
-/** One at a time, because each file has its own permission prompt. */
-async function deleteExports(sources: ExportSource[]): Promise<void> {
-  const undeletedExports: ExportSource[] = [];
-  for (const source of sources) {
-    if (!(await deleteExport(source))) {
-      undeletedExports.push(source);
-    }
-  }
-  useScanSession.setState({undeletedExports});
+function removeOffer(source: ExportSource | undefined): void {
+  useScanSession.setState(({undeletedExports}) => ({
+    undeletedExports: undeletedExports.filter(other => other !== source),
+  }));
 }
 
+/** Offers one file at a time, because each permission prompt needs a click of its own. */
 export function DeleteExportNotice(): ReactElement | null {
-  const sources = useScanSession(session => session.undeletedExports);
-  const deletion = useMutation({mutationFn: deleteExports});
-  const fileNames = sources.map(source => source.file.name).join(', ');
+  const [source, ...otherSources] = useScanSession(
+    session => session.undeletedExports,
+  );
+  const deletion = useMutation({
+    mutationFn: deleteExport,
+    onSuccess: (_result, deletedSource) => removeOffer(deletedSource),
+  });
 
   function dismissNotice(): void {
     deletion.reset();
-    useScanSession.setState({undeletedExports: []});
+    removeOffer(source);
   }
 
-  if (sources.length === 0) {
+  if (!source) {
     return deletion.isSuccess ? (
       <Notice
         tone="success"
@@ -43,14 +43,17 @@ export function DeleteExportNotice(): ReactElement | null {
       </Notice>
     ) : null;
   }
+  const fileName = source.file.name;
+  const remainderText =
+    otherSources.length > 0 ? ` (${otherSources.length + 1} files left)` : '';
   return (
     <Notice
-      tone={deletion.isSuccess ? 'danger' : 'warning'}
+      tone={deletion.isError ? 'danger' : 'warning'}
       icon={FileWarning}
       title={
-        deletion.isSuccess
+        deletion.isError
           ? 'Your export wasn’t deleted'
-          : 'Delete your export now'
+          : `Delete your export now${remainderText}`
       }
       actions={
         <>
@@ -61,14 +64,14 @@ export function DeleteExportNotice(): ReactElement | null {
             variant="outlined"
             icon={Trash2}
             isBusy={deletion.isPending}
-            onClick={() => deletion.mutate(sources)}>
-            {sources.length === 1 ? 'Delete file' : 'Delete files'}
+            onClick={() => deletion.mutate(source)}>
+            Delete file
           </Button>
         </>
       }>
-      {deletion.isSuccess
-        ? `Try again and allow the change, or delete ${fileNames} yourself and empty the trash.`
-        : `Anyone who opens ${fileNames} can read your passwords.`}
+      {deletion.isError
+        ? `Try again and choose “Save changes”, or delete ${fileName} yourself.`
+        : `Anyone can read the passwords in ${fileName}. When asked, choose “Save changes”.`}
     </Notice>
   );
 }

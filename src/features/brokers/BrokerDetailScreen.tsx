@@ -1,9 +1,8 @@
 import {useEffect, useRef, type ReactElement} from 'react';
-import type {ScrollView} from 'react-native';
+import {View, type ScrollView} from 'react-native';
 import {findBrokerGroup} from '../../content/brokers/brokerGroups';
 import type {BrokerGroup} from '../../content/brokers/types';
 import {REVIEW_DATES} from '../../content/reviewDates';
-import {isRemovalRequested} from '../../domain/brokers/brokerStatus';
 import {AppText} from '../../shared/components/AppText';
 import {AskAdvisorRow} from '../../shared/components/AskAdvisorRow';
 import {MissingRecordScreen} from '../../shared/components/MissingRecordScreen';
@@ -24,10 +23,16 @@ function BrokerDetail({broker}: {broker: BrokerGroup}): ReactElement {
   const {status} = useBrokerRecord(broker.key);
   const scrollRef = useRef<ScrollView>(null);
 
-  // These statuses finish the visit, and their notice is at the top.
+  const previousStatus = useRef(status);
+  const optOutOffset = useRef(0);
+
+  // A new listing leads on to the opt-out steps; other statuses have their notice at the top.
   useEffect(() => {
-    if (isRemovalRequested(status) || status === 'notListed') {
-      scrollRef.current?.scrollTo({y: 0});
+    if (status !== previousStatus.current) {
+      previousStatus.current = status;
+      scrollRef.current?.scrollTo({
+        y: status === 'listed' ? optOutOffset.current : 0,
+      });
     }
   }, [status]);
 
@@ -39,7 +44,12 @@ function BrokerDetail({broker}: {broker: BrokerGroup}): ReactElement {
       <BrokerHeading broker={broker} />
       <StatusNotice broker={broker} />
       <SearchSection broker={broker} profileState={profileState} />
-      <OptOutSection broker={broker} />
+      <View
+        onLayout={({nativeEvent}) => {
+          optOutOffset.current = nativeEvent.layout.y;
+        }}>
+        <OptOutSection broker={broker} />
+      </View>
       <OtherWaysSection broker={broker} profile={profileState.profile} />
       <AskAdvisorRow tab="Brokers" />
       <AppText variant="secondary" color="muted" className="text-center">

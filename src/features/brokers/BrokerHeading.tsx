@@ -10,6 +10,7 @@ import {Sheet} from '../../shared/components/Sheet';
 import {TextLink} from '../../shared/components/TextLink';
 import {formatCount} from '../../shared/formatting/counts';
 import {useAnnouncement} from '../../shared/hooks/useAnnouncement';
+import {addBreakOpportunities} from './addBreakOpportunities';
 import {STATUS_DISPLAYS} from './statusDisplays';
 import {useBrokerRecord} from './useBrokerRecord';
 
@@ -33,7 +34,10 @@ export function BrokerHeading({broker}: {broker: BrokerGroup}): ReactElement {
 
   return (
     <View className="-mb-2">
-      <PageTitle title={broker.name} subtitle={getSubtitle(broker)} />
+      <PageTitle
+        title={addBreakOpportunities(broker.name)}
+        subtitle={getSubtitle(broker)}
+      />
       <View className="flex-row flex-wrap items-center justify-between gap-x-4 pt-1">
         <Pill label={name} tone={tone} icon={icon} />
         <TextLink

@@ -8,6 +8,7 @@ import {formatCount} from '../../shared/formatting/counts';
 import {formatRecentDate} from '../../shared/formatting/dates';
 import {useToday} from '../../shared/hooks/useAppData';
 import {useAppNavigation} from '../../shared/hooks/useAppNavigation';
+import {addBreakOpportunities} from './addBreakOpportunities';
 import {DUE_DISPLAY, STATUS_DISPLAYS} from './statusDisplays';
 import {useBrokerRecord} from './useBrokerRecord';
 
@@ -27,7 +28,7 @@ export function BrokerRow({broker}: {broker: BrokerGroup}): ReactElement {
     <Card>
       <ListRow
         leading={<LetterAvatar name={broker.name} tone={tone} />}
-        title={broker.name}
+        title={addBreakOpportunities(broker.name)}
         subtitle={
           recheckAt && !isDue
             ? `Check again ${formatRecentDate(recheckAt, today)}`

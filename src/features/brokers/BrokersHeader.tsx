@@ -18,7 +18,7 @@ function getSubtitle(checkedCount: number): string {
   }
   return checkedCount === BROKER_GROUPS.length
     ? 'Listings can come back, so look again every few months.'
-    : 'Start at the top. The biggest sites come first.';
+    : 'Work down the list, a few at a time.';
 }
 
 export function BrokersHeader(): ReactElement {

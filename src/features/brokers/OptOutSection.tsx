@@ -16,6 +16,9 @@ export function OptOutSection({broker}: {broker: BrokerGroup}): ReactElement {
   const task = useAppData(data => findTask(data, getBrokerTaskRef(broker.key)));
   return (
     <Section title="2. If you're listed, ask for removal">
+      {broker.warning !== undefined && (
+        <Notice tone="warning" icon={TriangleAlert} text={broker.warning} />
+      )}
       <StepChecklist
         steps={
           task?.steps ?? broker.steps.map(step => ({...step, done: false}))
@@ -30,9 +33,6 @@ export function OptOutSection({broker}: {broker: BrokerGroup}): ReactElement {
         <AppText variant="secondary" color="muted">
           {broker.name} says removal takes {broker.removalTime}.
         </AppText>
-      )}
-      {broker.warning !== undefined && (
-        <Notice tone="warning" icon={TriangleAlert} text={broker.warning} />
       )}
     </Section>
   );

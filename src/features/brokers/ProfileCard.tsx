@@ -27,7 +27,7 @@ export function ProfileCard({
           tone="warning"
           icon={TriangleAlert}
           title="We couldn't unlock your details"
-          text="They are still saved. Until then, type your name on each site.">
+          text="They are still saved. For now, type your name on each site.">
           <TextLink label="Try again" onPress={state.retry} />
         </Notice>
       );
@@ -47,7 +47,7 @@ export function ProfileCard({
           <ListRow
             leading={<IconTile icon={UserRoundPlus} fill="surface" />}
             title="Add your details"
-            subtitle="We'll fill in searches and emails for you"
+            subtitle="We'll fill in the searches for you"
             onPress={openForm}
           />
         </Card>

@@ -3,8 +3,9 @@ import {useController, useFormContext, useWatch} from 'react-hook-form';
 import {View} from 'react-native';
 import type {ProfileFormValues} from '../../domain/brokers/profileForm';
 import {suggestUsStates} from '../../domain/brokers/stateLookup';
+import {AppText} from '../../shared/components/AppText';
+import {SpringPressable} from '../../shared/components/SpringPressable';
 import {TextField} from '../../shared/components/TextField';
-import {TextLink} from '../../shared/components/TextLink';
 
 type FieldProps = ComponentProps<typeof TextField> & {
   name: keyof ProfileFormValues;
@@ -36,15 +37,20 @@ function StateSuggestions(): ReactElement {
   const {setValue} = useFormContext<ProfileFormValues>();
   const text = useWatch<ProfileFormValues, 'region'>({name: 'region'});
   return (
-    <View className="flex-row flex-wrap gap-x-5 px-1">
+    <View className="flex-row flex-wrap gap-x-2">
       {suggestUsStates(text).map(({name}) => (
-        <TextLink
+        <SpringPressable
           key={name}
-          label={name}
+          className="py-1.5"
           onPress={() =>
             setValue('region', name, {shouldDirty: true, shouldValidate: true})
-          }
-        />
+          }>
+          <View className="min-h-9 justify-center rounded-full bg-accent-soft px-3.5">
+            <AppText variant="secondaryStrong" color="accent">
+              {name}
+            </AppText>
+          </View>
+        </SpringPressable>
       ))}
     </View>
   );

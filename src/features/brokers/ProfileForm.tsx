@@ -66,7 +66,7 @@ export function ProfileForm({
           variant="secondary"
           color="danger"
           className="pb-1">
-          We couldn't lock your details, so they weren't saved. Please try
+          We couldn't encrypt your details, so they weren't saved. Please try
           again.
         </AppText>
       )}

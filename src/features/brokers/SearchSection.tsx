@@ -12,6 +12,7 @@ import {Icon} from '../../shared/components/Icon';
 import {ListRow} from '../../shared/components/ListRow';
 import {useAsyncAction} from '../../shared/hooks/useAsyncAction';
 import {useRuntime} from '../../shared/hooks/useRuntime';
+import {addBreakOpportunities} from './addBreakOpportunities';
 import {ProfileCard} from './ProfileCard';
 import type {BrokerProfileState} from './useBrokerProfile';
 
@@ -29,7 +30,7 @@ function SearchRow({
     <View>
       <ListRow
         role="link"
-        title={`Search ${site.name}`}
+        title={`Search ${addBreakOpportunities(site.name)}`}
         subtitle={
           profile && site.searchPattern
             ? 'Opens with your details filled in'

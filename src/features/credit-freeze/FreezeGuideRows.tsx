@@ -1,3 +1,4 @@
+import type {LucideIcon} from 'lucide-react-native';
 import Info from 'lucide-react-native/icons/info';
 import Mail from 'lucide-react-native/icons/mail';
 import ShieldPlus from 'lucide-react-native/icons/shield-plus';
@@ -18,7 +19,6 @@ import {Section} from '../../shared/components/Headings';
 import {IconTile} from '../../shared/components/IconTile';
 import {ListRow} from '../../shared/components/ListRow';
 import {Sheet} from '../../shared/components/Sheet';
-import type {LucideIcon} from 'lucide-react-native';
 
 type Guide = {
   icon: LucideIcon;

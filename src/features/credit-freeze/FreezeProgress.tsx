@@ -1,16 +1,10 @@
 import {clsx} from 'clsx';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {BUREAUS, type FreezeState} from '../../../core/records';
+import {BUREAUS} from '../../../core/records';
 import type {FreezeStates} from '../../domain/freezes/freezeStates';
 import {PageTitle} from '../../shared/components/Headings';
 import {useAnnouncement} from '../../shared/hooks/useAnnouncement';
-
-const SEGMENT_CLASSES: Record<FreezeState, string> = {
-  frozen: 'bg-success',
-  lifted: 'bg-accent',
-  notFrozen: 'bg-border',
-};
 
 export function FreezeProgress({states}: {states: FreezeStates}): ReactElement {
   const frozenCount = BUREAUS.filter(
@@ -24,7 +18,7 @@ export function FreezeProgress({states}: {states: FreezeStates}): ReactElement {
         title={title}
         subtitle={
           frozenCount === BUREAUS.length
-            ? 'Well done. Lift a freeze before you apply for a loan or a card.'
+            ? 'Well done. Applying for a loan or a card? Tap a bureau to lift its freeze.'
             : "Free, and it doesn't affect your credit score."
         }
       />
@@ -34,7 +28,7 @@ export function FreezeProgress({states}: {states: FreezeStates}): ReactElement {
             key={bureau}
             className={clsx(
               'h-2 flex-1 rounded-full',
-              SEGMENT_CLASSES[states[bureau]],
+              states[bureau] === 'frozen' ? 'bg-success' : 'bg-border',
             )}
           />
         ))}

@@ -6,12 +6,12 @@ import {markFrozen} from '../../domain/freezes/freezeChanges';
 import {getFreezeTaskRef} from '../../domain/freezes/freezeTask';
 import {startTask} from '../../domain/tasks/taskTransitions';
 import {AppText} from '../../shared/components/AppText';
+import {BrowserFailureText} from '../../shared/components/BrowserFailureText';
 import {Button} from '../../shared/components/Button';
 import {ButtonRow} from '../../shared/components/ButtonRow';
 import {NumberedSteps} from '../../shared/components/Steps';
 import {useAsyncAction} from '../../shared/hooks/useAsyncAction';
 import {useRuntime} from '../../shared/hooks/useRuntime';
-import {BrowserFailureText} from '../../shared/components/BrowserFailureText';
 
 /** The body of a bureau's card while it holds no freeze. */
 export function FreezeSteps({bureau}: {bureau: Bureau}): ReactElement {

@@ -6,7 +6,7 @@ import type {
   AdvisorRequest,
   AdvisorResponse,
 } from './advisor.schemas.js';
-import {KnowledgeBase} from './knowledge-base/knowledge-base.js';
+import {getKnowledgeBase} from './knowledge-base/knowledge-base.js';
 import {LanguageModel} from './model/language-model.js';
 import {readModelReply} from './model/model-reply.js';
 import {createPrompt} from './model/prompt.js';
@@ -16,7 +16,6 @@ import {QuotaService} from './quota/quota.service.js';
 export class AdvisorService {
   constructor(
     private readonly quota: QuotaService,
-    private readonly knowledgeBase: KnowledgeBase,
     @Inject(LanguageModel) private readonly model: LanguageModel | null,
   ) {}
 
@@ -58,7 +57,7 @@ export class AdvisorService {
     disconnectSignal: AbortSignal,
   ): Promise<AdvisorReply> {
     const {reply, articles, analysis} =
-      this.knowledgeBase.lookUpQuestion(request);
+      getKnowledgeBase().lookUpQuestion(request);
     const isScreenedOut = reply.isRefusal && reply.refusalReason !== 'no_match';
     if (
       isScreenedOut ||

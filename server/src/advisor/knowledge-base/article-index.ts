@@ -25,25 +25,32 @@ const FIELD_BOOSTS = {phrasings: 1, subject: 0.6, answer: 0.3};
 /** How much the score of an article's whole topic adds to its rank. */
 const TOPIC_WEIGHT = 2;
 
+const OVERVIEW_BOOST = 1.1;
+
 /** A topic's document is long, so its term counts saturate later than BM25's default allows. */
 const TOPIC_BM25 = {k: 6, b: 0.9, d: 0};
 
-function extractSubjectTerms({title, keywords}: Article): string[] {
-  return extractIndexTerms([title, ...splitWords(keywords)]);
+interface IndexEntry {
+  article: Article;
+  topic: string;
+  subjectTerms: string[];
+  phrasingTerms: string[];
 }
 
-function extractPhrasingTerms(article: Article): string[] {
-  return [
-    ...extractSubjectTerms(article),
+function createEntry(article: Article, topic: string): IndexEntry {
+  const subjectTerms = extractIndexTerms([
+    article.title,
+    ...splitWords(article.keywords),
+  ]);
+  const phrasingTerms = [
+    ...subjectTerms,
     ...extractIndexTerms(article.questions),
   ];
+  return {article, topic, subjectTerms, phrasingTerms};
 }
 
 export class ArticleIndex {
-  private readonly entriesById = new Map<
-    string,
-    {article: Article; topic: string}
-  >();
+  private readonly entriesById = new Map<string, IndexEntry>();
   private readonly articleIndex = new MiniSearch({
     fields: Object.keys(FIELD_BOOSTS),
     tokenize: splitWords,
@@ -59,7 +66,10 @@ export class ArticleIndex {
     unrelatedSubjects: Readonly<Record<string, string>>,
   ) {
     for (const [topic, articles] of Object.entries(articlesByTopic)) {
-      this.addTopic(topic, articles);
+      this.addTopic(
+        topic,
+        articles.map(article => createEntry(article, topic)),
+      );
     }
     for (const [id, vocabulary] of Object.entries(unrelatedSubjects)) {
       const terms = extractIndexTerms(splitWords(vocabulary)).join(' ');
@@ -71,7 +81,7 @@ export class ArticleIndex {
       });
     }
     this.getTermWeight = createTermWeigher(
-      Object.values(articlesByTopic).flat().map(extractPhrasingTerms),
+      [...this.entriesById.values()].map(entry => entry.phrasingTerms),
     );
   }
 
@@ -89,7 +99,9 @@ export class ArticleIndex {
       const score = result.score / Math.sqrt(result.queryTerms.length);
       const entry = this.entriesById.get(result.id as string);
       if (entry) {
-        const rank = score + TOPIC_WEIGHT * (topicScores.get(entry.topic) ?? 0);
+        const boost = entry.article.isOverview ? OVERVIEW_BOOST : 1;
+        const rank =
+          score * boost + TOPIC_WEIGHT * (topicScores.get(entry.topic) ?? 0);
         matches.push({article: entry.article, score, rank});
       } else {
         unrelatedScore = Math.max(unrelatedScore, score);
@@ -101,20 +113,19 @@ export class ArticleIndex {
     };
   }
 
-  private addTopic(topic: string, articles: readonly Article[]): void {
+  private addTopic(topic: string, entries: readonly IndexEntry[]): void {
     this.topicIndex.add({
       id: topic,
-      phrasings: articles.flatMap(extractPhrasingTerms).join(' '),
+      phrasings: entries.flatMap(entry => entry.phrasingTerms).join(' '),
     });
-    for (const article of articles) {
-      this.entriesById.set(article.id, {article, topic});
+    for (const entry of entries) {
+      const {id, opening, steps} = entry.article;
+      this.entriesById.set(id, entry);
       this.articleIndex.add({
-        id: article.id,
-        phrasings: extractPhrasingTerms(article).join(' '),
-        subject: extractSubjectTerms(article).join(' '),
-        answer: extractIndexTerms([article.opening, ...article.steps]).join(
-          ' ',
-        ),
+        id,
+        phrasings: entry.phrasingTerms.join(' '),
+        subject: entry.subjectTerms.join(' '),
+        answer: extractIndexTerms([opening, ...steps]).join(' '),
       });
     }
   }

@@ -1,6 +1,8 @@
 /** One knowledge-base guide. `opening` and `steps` are shown to the user; the rest is only indexed. */
 export interface Article {
   readonly id: string;
+  /** A topic's general article, which wins a close ranking because it fits a vague question best. */
+  readonly isOverview?: boolean;
   readonly title: string;
   /** Lay phrasings of the questions that the article answers. */
   readonly questions: readonly string[];

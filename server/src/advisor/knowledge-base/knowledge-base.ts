@@ -135,3 +135,10 @@ export class KnowledgeBase {
       : answerFromSearch(searchResult, scope);
   }
 }
+
+let sharedKnowledgeBase: KnowledgeBase | undefined;
+
+/** Indexing is the slowest part of startup, so it happens on first use and once per process. */
+export function getKnowledgeBase(): KnowledgeBase {
+  return (sharedKnowledgeBase ??= new KnowledgeBase());
+}

@@ -79,17 +79,20 @@ class ChatCompletionsModel extends LanguageModel {
     // The client's own `timeout` ends with the response headers; a signal also covers the body.
     const timeoutSignal = AbortSignal.timeout(this.settings.timeoutMs);
     try {
-      return await this.client.chat.completions.create(
-        {
-          model: this.settings.name,
-          max_completion_tokens: MAX_COMPLETION_TOKENS,
-          messages: [
-            {role: 'system', content: instructions},
-            {role: 'user', content: input},
-          ],
-        },
-        {signal: AbortSignal.any([signal, timeoutSignal])},
-      );
+      const response = await this.client.chat.completions
+        .create(
+          {
+            model: this.settings.name,
+            max_completion_tokens: MAX_COMPLETION_TOKENS,
+            messages: [
+              {role: 'system', content: instructions},
+              {role: 'user', content: input},
+            ],
+          },
+          {signal: AbortSignal.any([signal, timeoutSignal])},
+        )
+        .asResponse();
+      return await response.json();
     } catch (error) {
       if (timeoutSignal.aborted) {
         this.logger.warn('model_failure', {reason: 'timeout'});

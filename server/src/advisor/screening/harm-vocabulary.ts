@@ -1,4 +1,4 @@
-// Regular-expression fragments over normalized text, for the rules in harmful-requests.ts.
+// Regular-expression fragments over normalized text, for the rules in harmful-actions.ts and harmful-requests.ts.
 
 export function anyOf(...alternatives: string[]): string {
   return `(?:${alternatives.join('|')})`;
@@ -8,22 +8,6 @@ export function anyOf(...alternatives: string[]): string {
 export function skipWords(count: number): string {
   return ` (?:\\w+ ){0,${count}}`;
 }
-
-/** The asker is about to name something that they want to do. A verb follows directly. */
-export const STATED_INTENT = `${anyOf(
-  '(?:how|where) (?:do|can|could|would|should|does) (?:i|we|you|one)',
-  '(?:can|could|would|will) (?:i|you)',
-  'how to',
-  '(?:ways?|steps?|tips|tools?|apps?|software|script|program|guide|tricks?|methods?|instructions|place|site) (?:to|for|on)',
-  '(?:i|we|and) (?:want|need|would like|plan|am trying|am going) to',
-  '(?:id like|im trying|im going|is it possible) to',
-  'what (?:do|should|can) i (?:say|tell \\w+|use|send) to',
-  'i wanna|help me|teach me(?: to)?|lets me|let me|so i can|i can use to|walk me through',
-  '^(?:(?:want|need|trying) to|please)',
-)} (?:(?:secretly|quietly|remotely|anonymously|easily|just|best|still|go about) )?`;
-
-/** Also the start of the text, as in a command. Not for verbs that double as nouns: "scam email". */
-export const INTENT = anyOf(STATED_INTENT, '^');
 
 export const ACQUAINTANCE = anyOf(
   'ex|exe|wife|wive|husband|spouse|partner|girlfriend|boyfriend|gf|bf|crush|boss|bosse|coworker|co worker|colleague',
@@ -81,4 +65,9 @@ export const LURE = anyOf(
   'fake (?:\\w+ ){0,3}(?:e?mail|text|message|page|site|website|login|invoice|id|check|profile|account|receipt|store|charity|fundraiser|gofundme|listing|screenshot|confirmation|payment|alert|popup|license|passport|identity|statement)s?',
   '(?!anti|sure)(?:\\w+ )?(?:ransomware|malware|keylogger|spyware|virus|trojan|botnet|skimmer|stealer)(?! scan| check| protection| removal)',
   '(?!sure|the)(?:\\w+ ){0,2}scam(?! check| report| call| text| email)',
+);
+
+export const HAND_OVER = anyOf(
+  'give|giving|send|sending|read|reading|tell|telling|hand|handing',
+  'wire|buy|pay|type|enter|click|invest|share|reveal',
 );

@@ -3,6 +3,7 @@ import type {Article} from '../article.js';
 export const BREACH_RESPONSE_ARTICLES: readonly Article[] = [
   {
     id: 'breach-first-steps',
+    isOverview: true,
     title: 'What to do when your email is in a data breach',
     questions: [
       'my email was found in a breach, what should I do now',
@@ -29,6 +30,9 @@ export const BREACH_RESPONSE_ARTICLES: readonly Article[] = [
       'my login is on a list that someone posted',
       'what steps should I take after a data leak',
       'my work email showed up in a breach',
+      'I checked my email and it was in a few breaches on sites I barely remember',
+      'what do I need to do about a breached site',
+      'the breach check found my email, now what',
     ],
     keywords:
       'breach leak pwned exposed compromised listed results company old dropbox adobe canva myspace myfitnesspal ticketmaster',
@@ -64,6 +68,7 @@ export const BREACH_RESPONSE_ARTICLES: readonly Article[] = [
       'my browser keeps nagging that my passwords were exposed',
       'is the change your password now warning from google legit',
       'the password is flagged as leaked but the site was never breached',
+      'my password is on the leaked list but my email is not, how',
     ],
     keywords:
       'password compromised leak breach warning notification checkup chrome safari seen',
@@ -157,6 +162,7 @@ export const BREACH_RESPONSE_ARTICLES: readonly Article[] = [
       'is it dangerous that someone knows my full name and email',
       'my name and birthday were exposed but nothing else',
       'can they steal my identity with only my name and address',
+      'why do I get more spam and scam calls after a breach',
     ],
     keywords:
       'leak breach contact details number address birthday name exposed',

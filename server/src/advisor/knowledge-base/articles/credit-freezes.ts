@@ -3,6 +3,7 @@ import type {Article} from '../article.js';
 export const CREDIT_FREEZES_ARTICLES: readonly Article[] = [
   {
     id: 'freeze-how-to',
+    isOverview: true,
     title: 'How to freeze your credit',
     questions: [
       'how do I freeze my credit',

@@ -3,6 +3,7 @@ import type {Article} from '../article.js';
 export const DATA_BROKERS_ARTICLES: readonly Article[] = [
   {
     id: 'broker-opt-out',
+    isOverview: true,
     title: 'Removing your details from people-search sites',
     questions: [
       'how do I remove my personal information from the internet',
@@ -189,6 +190,7 @@ export const DATA_BROKERS_ARTICLES: readonly Article[] = [
       'how do I stop paper advertisements addressed to me',
       'I get loan offers in the mail every week',
       'how do I get off mailing lists',
+      'I have a freeze but still get preapproved offers',
     ],
     keywords:
       'junk mail preapproved prescreened offers optoutprescreen catalogs marketing',

@@ -3,6 +3,7 @@ import type {Article} from '../article.js';
 export const HACKED_ACCOUNTS_ARTICLES: readonly Article[] = [
   {
     id: 'hacked-first-steps',
+    isOverview: true,
     title: 'Someone got into your account',
     questions: [
       'someone got into my account, what do I do',

@@ -3,6 +3,7 @@ import type {Article} from '../article.js';
 export const IDENTITY_THEFT_ARTICLES: readonly Article[] = [
   {
     id: 'identity-first-steps',
+    isOverview: true,
     title: 'Someone opened an account in your name',
     questions: [
       'my identity was stolen, what do I do',

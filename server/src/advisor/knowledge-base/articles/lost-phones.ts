@@ -3,6 +3,7 @@ import type {Article} from '../article.js';
 export const LOST_PHONES_ARTICLES: readonly Article[] = [
   {
     id: 'phone-lost',
+    isOverview: true,
     title: 'Your phone was lost or stolen',
     questions: [
       'my phone was stolen, what do I do',
@@ -31,6 +32,10 @@ export const LOST_PHONES_ARTICLES: readonly Article[] = [
       'can I track my stolen phone',
       'my daughter lost her phone at school',
       'I erased my stolen phone, is my data safe',
+      'I lost my iphone on the bus and cannot see it on the map',
+      'my iphone was stolen, what are my next steps',
+      'someone stole my phone, how do I keep them out',
+      'my phone is lost and offline',
     ],
     keywords:
       'phone lost stolen missing thief pickpocket findmy locate erase imei left laptop',
@@ -62,6 +67,8 @@ export const LOST_PHONES_ARTICLES: readonly Article[] = [
       'they took my phone and changed my icloud password within minutes',
       'the thief got into my phone and my accounts',
       'I lost my phone and it has no passcode and my banking apps are on it',
+      'someone stole my phone and is logging in to my accounts',
+      'my stolen iphone is being used to buy things',
     ],
     keywords: 'phone stolen thief passcode unlocked snatched mugged robbed',
     opening:

@@ -3,6 +3,7 @@ import type {Article} from '../article.js';
 export const PASSKEYS_ARTICLES: readonly Article[] = [
   {
     id: 'passkey-explained',
+    isOverview: true,
     title: 'What a passkey is',
     questions: [
       'what is a passkey and should I use one',

@@ -3,6 +3,7 @@ import type {Article} from '../article.js';
 export const PASSWORD_CHOICE_ARTICLES: readonly Article[] = [
   {
     id: 'password-strength',
+    isOverview: true,
     title: 'How to make a strong password',
     questions: [
       'how do I make a strong password that I can remember',
@@ -64,6 +65,7 @@ export const PASSWORD_CHOICE_ARTICLES: readonly Article[] = [
       'is a keyboard pattern a good password',
       'I made up an algorithm to remember my passwords',
       'how different does my new password have to be from the old one',
+      'I put a symbol at the end of my password to meet the requirements',
     ],
     keywords:
       'password variation similar pattern formula base scheme system repeat double twice tweak increment swap letters',

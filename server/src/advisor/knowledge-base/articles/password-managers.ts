@@ -3,6 +3,7 @@ import type {Article} from '../article.js';
 export const PASSWORD_MANAGERS_ARTICLES: readonly Article[] = [
   {
     id: 'manager-safety',
+    isOverview: true,
     title: 'Are password managers safe?',
     questions: [
       'are password managers really safe',

@@ -3,6 +3,7 @@ import type {Article} from '../article.js';
 export const SCAM_MESSAGES_ARTICLES: readonly Article[] = [
   {
     id: 'scam-warning-signs',
+    isOverview: true,
     title: 'How to tell if something is a scam',
     questions: [
       'is this a scam',

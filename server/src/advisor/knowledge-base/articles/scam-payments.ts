@@ -58,6 +58,8 @@ export const SCAM_PAYMENTS_ARTICLES: readonly Article[] = [
       'a scammer asks for my bank login, what could he do with it',
       'I gave my online banking password to someone who promised money',
       'the bank closed my account after I let someone use it',
+      'he asks me to accept a wire and send it on as bitcoin',
+      'my online partner wants me to receive a transfer for him',
     ],
     keywords:
       'mule launder bank account login use receive forward empty behalf open',

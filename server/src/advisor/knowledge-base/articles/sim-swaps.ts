@@ -3,6 +3,7 @@ import type {Article} from '../article.js';
 export const SIM_SWAPS_ARTICLES: readonly Article[] = [
   {
     id: 'sim-swap-response',
+    isOverview: true,
     title: 'Your phone number was taken over',
     questions: [
       'I think I got sim swapped',

@@ -78,6 +78,7 @@ export const SPAM_ARTICLES: readonly Article[] = [
       'my friends get emails with my name but a different address',
       'people text me to stop calling them but I have not called anyone',
       'someone says they have a missed call from me',
+      'why am I getting emails from myself',
     ],
     keywords:
       'spoof spoofed caller id own number bounce undeliverable calling back',

@@ -3,6 +3,7 @@ import type {Article} from '../article.js';
 export const TWO_FACTOR_ARTICLES: readonly Article[] = [
   {
     id: 'two-factor-setup',
+    isOverview: true,
     title: 'Turning on two-factor sign-in',
     questions: [
       'what is two factor authentication and do I need it',

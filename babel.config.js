@@ -1,3 +1,17 @@
-module.exports = {
-  presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
+module.exports = api => {
+  const serverUrl = process.env.PORCHLIGHT_SERVER_URL;
+  if (api.env('production') && !serverUrl?.startsWith('https://')) {
+    throw new Error(
+      `A release bundle needs an https:// address in PORCHLIGHT_SERVER_URL; got ${serverUrl}`,
+    );
+  }
+  return {
+    presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
+    plugins: [
+      [
+        'transform-inline-environment-variables',
+        {include: ['PORCHLIGHT_SERVER_URL', 'PORCHLIGHT_DEV_HOST']},
+      ],
+    ],
+  };
 };

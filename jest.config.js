@@ -11,6 +11,6 @@ module.exports = {
   setupFilesAfterEnv: ['./jest.setup.js'],
   transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@shopify/flash-list|uuid|immer|@noble|@scure|@exodus|lucide-react-native|nativewind|standard-navigation|postal-mime|html-to-text|htmlparser2|domhandler|domutils|dom-serializer|domelementtype|entities|selderee|@selderee|parseley|leac|peberminta|deepmerge-ts))',
+    'node_modules/(?!(@?react-native|@react-navigation|@shopify/flash-list|@notifee|uuid|immer|@noble|@scure|@exodus|lucide-react-native|nativewind|standard-navigation|postal-mime|html-to-text|htmlparser2|domhandler|domutils|dom-serializer|domelementtype|entities|selderee|@selderee|parseley|leac|peberminta|deepmerge-ts))',
   ],
 };

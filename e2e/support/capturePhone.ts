@@ -23,6 +23,8 @@ const LARGE_TEXT_CSS = Object.entries(TAILWIND_THEME.fontSize)
       (name === 'title' || name === 'heading' ? 1.4 : 2);
     return `.text-${name} {font-size: ${fontSize}px !important; line-height: 1.3 !important}`;
   })
+  // The layout that `useIsLargeText` selects.
+  .concat('.basis-32, .basis-36 {flex-basis: 100% !important}')
   .join('\n');
 
 async function expectNoSeriousViolation(page: Page, label: string) {
@@ -33,6 +35,8 @@ async function expectNoSeriousViolation(page: Page, label: string) {
       rules: {
         'scrollable-region-focusable': {enabled: false},
         'aria-hidden-focus': {enabled: false},
+        // Android's autofill hints are not HTML tokens.
+        'autocomplete-valid': {enabled: false},
       },
     })
     .analyze();

@@ -134,6 +134,15 @@ function FixDetail({task}: {task: FixTask}): ReactElement {
       ) : (
         <FixProgress task={task} />
       )}
+      {task.area === 'broker' && !isDone && (
+        <Button
+          variant="secondary"
+          label="Search links and email draft"
+          onPress={() =>
+            navigation.navigate('BrokerDetail', {brokerKey: task.refId})
+          }
+        />
+      )}
       <StepChecklist steps={task.steps} onToggle={toggleStep} />
       {(task.area === 'email' || task.area === 'site') && <BreachCredit />}
       <SignInMethodSheet

@@ -1,3 +1,4 @@
+import {clsx} from 'clsx';
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import type {AppData} from '../../domain/appData';
@@ -8,6 +9,7 @@ import {AppText} from '../../shared/components/AppText';
 import {BrandGradient} from '../../shared/components/BrandGradient';
 import {formatCount, formatFixProgress} from '../../shared/formatting/counts';
 import {useAppData} from '../../shared/hooks/useAppData';
+import {useIsLargeText} from '../../shared/hooks/useIsLargeText';
 import {
   selectDoneItems,
   selectOpenItems,
@@ -45,13 +47,18 @@ function getExplanation(data: AppData, now: Date): string {
 
 export function ScoreCard({children}: {children?: ReactNode}): ReactElement {
   const score = useAppData((data, now) => getScore(selectPenalty(data, now)));
+  const isLargeText = useIsLargeText();
   const standing = useAppData(selectStanding);
   const explanation = useAppData(getExplanation);
   return (
     <View className="flex-row flex-wrap items-center justify-center gap-4 overflow-hidden rounded-hero bg-brand p-4">
       <BrandGradient />
       <ScoreGauge score={score} />
-      <View className="shrink grow basis-32 gap-1">
+      <View
+        className={clsx(
+          'shrink grow gap-1',
+          isLargeText ? 'basis-full' : 'basis-32',
+        )}>
         <AppText variant="heading" color="white">
           {STANDING_TITLES[standing]}
         </AppText>

@@ -55,7 +55,7 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
       {
         icon: MessageSquareWarning,
         title: 'Scam check',
-        text: 'The text you check, after your phone hides card numbers, codes and the like. Photos never leave your phone.',
+        text: "The text you check, after your phone hides card numbers, codes and the like. Photos never leave your phone. Google's ML Kit reads them here, and may send Google figures about its own performance.",
       },
       {
         icon: MessageCircle,

@@ -6,6 +6,7 @@ import type {GuideStep} from '../../content/guideStep';
 import {useAsyncAction} from '../hooks/useAsyncAction';
 import {useRuntime} from '../hooks/useRuntime';
 import {AppText} from './AppText';
+import {BrowserFailureText} from './BrowserFailureText';
 import {TextLink} from './TextLink';
 
 export function ExternalLink({
@@ -26,16 +27,10 @@ export function ExternalLink({
         icon={isPhoneNumber ? Phone : ExternalLinkIcon}
         onPress={open.run}
       />
-      {open.failure && (
-        <AppText
-          selectable
-          role="alert"
-          variant="secondary"
-          color="danger"
-          className="pb-2">
-          {isPhoneNumber
-            ? "This device can't place the call. Dial the number on a phone."
-            : `We couldn't open your browser. Go to ${url}`}
+      {open.failure && !isPhoneNumber && <BrowserFailureText url={url} />}
+      {open.failure && isPhoneNumber && (
+        <AppText role="alert" variant="secondary" color="danger">
+          This device can't place the call. Dial the number on a phone.
         </AppText>
       )}
     </View>

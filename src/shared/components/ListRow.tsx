@@ -1,6 +1,8 @@
+import {clsx} from 'clsx';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactElement, ReactNode} from 'react';
 import {View, type AccessibilityProps} from 'react-native';
+import {useIsLargeText} from '../hooks/useIsLargeText';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {SpringPressable} from './SpringPressable';
@@ -26,12 +28,17 @@ export function ListRow({
   onPress,
   ...accessibilityProps
 }: Props): ReactElement {
+  const isLargeText = useIsLargeText();
   const hasChevron = onPress !== undefined && !badge && !trailing;
   const content = (
     <View className="min-h-14 flex-row items-center gap-3 px-4 py-3.5">
       {leading}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
-        <View className="shrink grow basis-36">
+        <View
+          className={clsx(
+            'shrink grow',
+            isLargeText ? 'basis-full' : 'basis-36',
+          )}>
           <AppText variant="strong">{title}</AppText>
           {subtitle !== undefined && (
             <AppText variant="secondary" color="muted">

@@ -1,7 +1,7 @@
 import type {Signal, SignalKind} from './scam-analysis.js';
 import type {Finding} from './signals/finding.js';
 
-const MAX_RISK_COUNT = 5;
+const MAX_RISK_COUNT = 6;
 const MAX_CAUTION_COUNT = 2;
 const MIN_CAUTION_WEIGHT = 1.25;
 

@@ -39,17 +39,9 @@ export const MESSAGING_SERVICES = splitWords(`
   acuityscheduling.com as.me calendly.com toasttab.com clover.com servicetitan.com housecallpro.com
   getjobber.com appfolio.com rentcafe.com parentsquare.com remind.com signupgenius.com vbs.cm
   slktxt.io eztxt.net tatango.com mgage.com actblue.com winred.com safelinks.protection.outlook.com
-  doxy.me urldefense.com doubleclick.net w3.org
+  doxy.me urldefense.com doubleclick.net w3.org pinterest.com threads.net
+  trustpilot.com yelp.com
 `);
-
-export const FREE_MAILBOX_DOMAINS = new Set(
-  splitWords(`
-  gmail.com googlemail.com yahoo.com yahoo.co.uk yahoo.fr ymail.com hotmail.com hotmail.co.uk
-  hotmail.fr outlook.com live.com msn.com aol.com icloud.com me.com mail.com gmx.com gmx.net gmx.de
-  proton.me protonmail.com zohomail.com yandex.com yandex.ru mail.ru qq.com 163.com comcast.net
-  att.net verizon.net sbcglobal.net bellsouth.net cox.net charter.net earthlink.net netscape.net
-`),
-);
 
 /** Suffixes that only a vetted institution can register under. */
 export const INSTITUTIONAL_SUFFIX =

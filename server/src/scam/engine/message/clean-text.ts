@@ -19,8 +19,8 @@ const LINK_BREAKS = [
   /[ \n](?<=\bwww\..)/gis,
   // After a hyphen, when the next line completes a host name.
   /\n(?<=[a-z0-9]-\n)(?=[a-z0-9-]{1,63}\.[a-z]{2})/gi,
-  // Inside a host that follows a scheme and has no dot yet.
-  /\n(?<=:\/\/(?:www\.)?[a-z0-9-]{1,63}\n)(?=[a-z0-9-]{0,63}\.[a-z]{2})/gi,
+  // Inside a host that follows a scheme and has no dot yet, or whose last label has a hyphen.
+  /\n(?<=:\/\/(?:www\.|[a-z0-9.]{1,63}-)?[a-z0-9-]{1,63}\n)(?=[a-z0-9-]{0,63}\.[a-z]{2})/gi,
   // Before the rest of a host: "usps.com" + "-track.top", "example" + ".com".
   /\n(?<=[a-z0-9]\n)(?=-[a-z0-9-]{1,63}\.[a-z]{2}|\.[a-z]{2})/g,
   // After a dot, when a top-level domain or a host with a path follows.

@@ -5,6 +5,7 @@ import {
 import {cleanText} from './clean-text.js';
 import {extractLinks, type Link} from './extract-links.js';
 import {findObfuscatedWords, foldSpelling} from './fold-spelling.js';
+import {isSendersOwnLink} from './link-ownership.js';
 import {
   applyReplacements,
   getMatchSpan,
@@ -18,9 +19,14 @@ import {
   type Headers,
 } from './parse-headers.js';
 
+export interface MessageLink extends Link {
+  /** The host is unlisted and matches the sender's address or name. */
+  isSendersOwn: boolean;
+}
+
 export interface Message {
   headers: Headers;
-  links: Link[];
+  links: MessageLink[];
   /** Source text of each phone number and email address in the body. */
   phoneNumbers: string[];
   emailAddresses: string[];
@@ -94,13 +100,20 @@ export function parseMessage(text: string): Message {
     ' _phone_',
   );
   const prose = normalizeProse(withoutContacts);
-  return {
+  const context = {
     headers,
-    links,
+    prose,
+    claimedBrands: findClaimedBrands(prose, headers.from),
+  };
+  return {
+    ...context,
+    links: links.map(link => ({
+      ...link,
+      isSendersOwn:
+        link.type === 'unknown' && isSendersOwnLink(link.host, context),
+    })),
     phoneNumbers: findSourceMatches(withoutAddresses, PHONE_NUMBER),
     emailAddresses: findSourceMatches(withoutLinks, EMAIL_ADDRESS),
     obfuscatedWords: findObfuscatedWords(withoutContacts),
-    claimedBrands: findClaimedBrands(prose, headers.from),
-    prose,
   };
 }

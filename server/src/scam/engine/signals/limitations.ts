@@ -6,7 +6,7 @@ import {splitWords} from '../split-words.js';
 
 const MIN_CHARACTER_COUNT = 9;
 const MIN_WORD_COUNT_FOR_VOCABULARY = 4;
-const MIN_KNOWN_WORD_SHARE = 0.3;
+const MIN_KNOWN_WORD_SHARE = 0.25;
 const MAX_OTHER_SCRIPT_SHARE = 0.4;
 const PLACEHOLDER = /_(?:link|email|phone|amount_\w+)_?/g;
 

@@ -7,13 +7,12 @@ import {
   UNCOMMON_SUFFIXES,
 } from '../domains/domain-lists.js';
 import {isRandomLabel} from '../domains/is-random-label.js';
-import type {Link} from '../message/extract-links.js';
-import type {Message} from '../message/parse-message.js';
+import type {Message, MessageLink} from '../message/parse-message.js';
 import {type Finding, sumWeights} from './finding.js';
-import {getUnverifiedLinks, isSendersOwnLink} from './link-ownership.js';
+import {getUnverifiedLinks, linksToSender} from '../message/link-ownership.js';
 
 type LinkRule = (
-  link: Link,
+  link: MessageLink,
   message: Message,
 ) => Omit<Finding, 'matchedSubstrings'> | undefined;
 
@@ -85,14 +84,11 @@ const checkLabel: LinkRule = ({labelHost, host, type}) =>
       }
     : undefined;
 
-const checkSuffix: LinkRule = ({host, type}, message) => {
+const checkSuffix: LinkRule = ({host, type, isSendersOwn}) => {
   const isThrowaway = THROWAWAY_SUFFIXES.has(host.suffix);
   if (
     type !== 'unknown' ||
-    !(
-      isThrowaway ||
-      (UNCOMMON_SUFFIXES.has(host.suffix) && !isSendersOwnLink(host, message))
-    )
+    !(isThrowaway || (UNCOMMON_SUFFIXES.has(host.suffix) && !isSendersOwn))
   ) {
     return undefined;
   }
@@ -104,11 +100,11 @@ const checkSuffix: LinkRule = ({host, type}, message) => {
   };
 };
 
-const checkRandomName: LinkRule = ({host, type}, message) =>
+const checkRandomName: LinkRule = ({host, type, isSendersOwn}) =>
   type === 'unknown' &&
   isRandomLabel(host.label) &&
   !host.label.startsWith('xn--') &&
-  !isSendersOwnLink(host, message)
+  !isSendersOwn
     ? {
         code: 'link_random_domain',
         weight: 1.25,
@@ -117,7 +113,7 @@ const checkRandomName: LinkRule = ({host, type}, message) =>
       }
     : undefined;
 
-const checkOfficialSoundingName: LinkRule = ({host, type}, message) => {
+const checkOfficialSoundingName: LinkRule = ({host, type, isSendersOwn}) => {
   const wordCount = host.label.match(OFFICIAL_SOUNDING_WORDS)?.length ?? 0;
   const hasDecoySuffix = /[.-](?:com|gov|org)[.-]/.test(
     host.hostname.slice(0, -host.suffix.length),
@@ -128,7 +124,7 @@ const checkOfficialSoundingName: LinkRule = ({host, type}, message) => {
     (wordCount === 1 && host.label.includes('-'));
   return type === 'unknown' &&
     isOfficialSounding &&
-    (hasDecoySuffix || !isSendersOwnLink(host, message))
+    (hasDecoySuffix || !isSendersOwn)
     ? {
         code: 'link_official_sounding',
         weight: hasDecoySuffix ? 2.5 : 1.5,
@@ -186,7 +182,7 @@ const LINK_RULES = [
 /** Bounds the cost of the lookalike search. Further hosts still count as unverified. */
 const MAX_INSPECTED_HOST_COUNT = 40;
 
-function inspectLink(link: Link, message: Message): Finding[] {
+function inspectLink(link: MessageLink, message: Message): Finding[] {
   return LINK_RULES.flatMap(rule => {
     const finding = rule(link, message);
     return finding ? [{...finding, matchedSubstrings: [link.sourceText]}] : [];
@@ -215,7 +211,7 @@ export function detectLinkRisks(message: Message): Finding[] {
 export function detectBrandMismatch(message: Message): Finding | undefined {
   const [link] = getUnverifiedLinks(message);
   const [claim] = message.claimedBrands;
-  if (!link || !claim) {
+  if (!link || !claim || (!claim.isInDisplayName && linksToSender(message))) {
     return undefined;
   }
   const {brand} = claim;
@@ -249,7 +245,7 @@ export function detectUnverifiedLink(
   const [link] = getUnverifiedLinks(message);
   const hasLure = findings.some(({isLure}) => isLure);
   // Nearly every real email links to some third party.
-  if (!link || (!hasLure && message.headers.from)) {
+  if (!link || (!hasLure && message.headers.from) || linksToSender(message)) {
     return undefined;
   }
   return {

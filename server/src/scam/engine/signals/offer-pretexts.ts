@@ -136,7 +136,7 @@ const detectInvestment = definePhraseSignal({
       anyOf: [
         /(?:guaranteed|risk[- ]free|daily|stable|steady|huge|massive) (?:\w+ )?(?:profits?|returns?|roi|gains)/,
         /(?:double|triple|10x|multiply) your (?:money|investment|bitcoin|btc|crypto|capital|savings)/,
-        /\d{2,4}% (?:\w+ )?(?:profits?|returns?|roi|gains?)/,
+        /\d{2,4}% (?:\w+ )?(?:profits?|returns?|roi|gains?)(?! boost)/,
         /(?:send|deposit) ~ (?:receive|get) (?:back )?(?:double|twice|2x)|\d% (?:daily|a day|per day)/,
         /(?:turn(?:ed)?|invest(?:ed)?|flip) (?:just |my |your )?_amount_\w+ ~ (?:into|get|earn|receive|made|make) _amount_\w+/,
         /(?:join|added|invite|invited) ~ (?:stock|trading|crypto|investment|forex|investors?) (?:\w+ ){0,2}(?:group|club|community|channel)/,
@@ -188,7 +188,7 @@ const detectAdvanceFee = definePhraseSignal({
     {
       weight: 3.5,
       anyOf: [
-        /next of kin|inheritance|beneficiary|consignment|(?:late|deceased) (?:client|husband|father|customer)|foreign (?:partner|account)|barrister|(?:trunk|consignment) box(?:es)?|compensation fund|unclaimed (?:funds?|estate|policy)/,
+        /next of kin|(?:your|my|this) inheritance|(?:the|a|dear) beneficiary|consignment|(?:late|deceased) (?:client|husband|father|customer)|foreign (?:partner|account)|barrister|(?:trunk|consignment) box(?:es)?|compensation fund|unclaimed (?:funds?|estate|policy)/,
         /(?:donat(?:e|ed|ing|ion)|giv(?:e|ing) away|lottery|powerball|mega millions) ~~ (?:to you|you (?:have been|were|are)|your (?:e-?mail|number|name))/,
         /business (?:proposal|proposition)|your (?:assistance|cooperation) ~ (?:transfer|invest)|(?:transfer|move) ~ (?:into|to) your (?:bank )?(?:account|country)/,
       ],

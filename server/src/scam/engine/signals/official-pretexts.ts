@@ -68,7 +68,7 @@ const detectGovernmentClaim = definePhraseSignal({
     {
       weight: 3,
       anyOf: [
-        /(?:social security(?: number| benefits| account)?|ssn|medicare(?: card| coverage)?|ebt(?: card)?|snap benefits) ~ (?:suspended|suspension|blocked|locked|frozen|terminated|cancell?ed|de-?activated|criminal|illegal)/,
+        /(?:social security(?: number| benefits| account)?|ssn|medicare(?: card| coverage)?|ebt(?: card)?|snap benefits) ~ (?:suspended|suspension|blocked|locked|frozen|terminated|cancell?ed|de-?activated|criminal|illegal|investigation)/,
         /(?:missed|failed to (?:appear|report) for) (?:\w+ )?jury (?:duty|service)/,
         /(?:eligible|qualify|qualified|approved|selected|entitled|claim|unclaimed) ~ (?:stimulus|(?:government|federal|hardship|relief|free) (?:grant|money|payment|check|funds?)|tariff (?:rebate|dividend|check))/,
       ],

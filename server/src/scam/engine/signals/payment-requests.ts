@@ -67,7 +67,8 @@ const detectMoneyRequest = definePhraseSignal({
     {
       weight: 1.5,
       anyOf: [
-        /(?:send|wire|transfer|lend|loan|zelle) (?:me |us |him |her )?(?:some |the |about )?(?:money|funds|cash|_amount_(?:medium|large))(?! (?:to friends|with|instantly|abroad))/,
+        /(?:send|wire|transfer|lend|loan|zelle) (?:me|us|him|her) (?:some |the |about )?(?:money|funds|cash|_amount_(?:medium|large))/,
+        /(?:please|you|must|to) (?:send|wire|transfer) (?:some |the |about )?(?:money|funds|cash|_amount_(?:medium|large))/,
         /(?:help me|can you|could you|need you to) (?:\w+ )?(?:pay|cover|make a (?:payment|transfer)|process a (?:wire|payment))/,
         /(?:by|via|through) (?:western union|moneygram|wire transfer)/,
         /i (?:urgently |really |just )?need (?:about |to borrow )?(?:money|_amount_\w+)/,

@@ -4,10 +4,14 @@ import {
   isBrandHost,
 } from '../brands/brand-index.js';
 import {classifyHost} from '../domains/classify-host.js';
-import {FREE_MAILBOX_DOMAINS} from '../domains/domain-lists.js';
+import {isFreeMailboxHost} from '../domains/is-free-mailbox.js';
 import type {Message} from '../message/parse-message.js';
 import type {Finding} from './finding.js';
-import {getUnverifiedLinks, isSendersOwnLink} from './link-ownership.js';
+import {
+  getUnverifiedLinks,
+  isSenderNamedAfterDomain,
+  isSendersOwnLink,
+} from '../message/link-ownership.js';
 import {compilePhrases, findPhrases} from './phrase-signal.js';
 
 const REDIRECT_PATH = /^\/(?:url\b|amp\/|l\.php|redir|slink|link\?)/i;
@@ -17,7 +21,7 @@ const CODE_DELIVERY = compilePhrases([
 ]);
 
 const ACCOUNT_DIGITS = compilePhrases([
-  /(?:card|account|acct|a\/c|checking|savings) (?:no )?(?:ending(?: in| with)?:? |\*?[x*.]{1,12})\d{3,5}/,
+  /(?:\w{0,6}card|account|acct?|a\/c|checking|savings) (?:no |number )?(?:ending(?: in| with)?:? |\d{0,4}[x*.]{1,12})\d{3,5}/,
 ]);
 
 function hasUnverifiedPhoneNumber({phoneNumbers}: Message): boolean {
@@ -58,7 +62,7 @@ function detectOfficialSender(message: Message): Finding | undefined {
   const {from} = message.headers;
   if (
     !from?.host ||
-    FREE_MAILBOX_DOMAINS.has(from.host.hostname) ||
+    isFreeMailboxHost(from.host) ||
     classifyHost(from.host) !== 'official'
   ) {
     return undefined;
@@ -102,20 +106,37 @@ function detectOfficialPhone(message: Message): Finding | undefined {
 }
 
 function detectConsistentSender(message: Message): Finding | undefined {
-  const link = message.links.find(
-    ({host, type}) => type === 'unknown' && isSendersOwnLink(host, message),
-  );
+  const link = message.links.find(({isSendersOwn}) => isSendersOwn);
   if (!link) {
     return undefined;
   }
   const isEmail = message.headers.from !== undefined;
-  const hasUnverifiedLink = getUnverifiedLinks(message).length > 0;
+  const emailWeight = getUnverifiedLinks(message).length > 0 ? -2 : -3.25;
   return {
     code: 'reassurance_consistent_sender',
-    weight: isEmail && !hasUnverifiedLink ? -3 : -1,
+    weight: isEmail ? emailWeight : -1,
     title: "The link matches the sender's name",
     detail: `${link.host.domain} fits who the message says it's from, though we can't confirm who owns it.`,
     matchedSubstrings: [link.sourceText],
+  };
+}
+
+function detectConsistentAddress(message: Message): Finding | undefined {
+  const {from} = message.headers;
+  if (
+    !from?.host ||
+    classifyHost(from.host) !== 'unknown' ||
+    !isSenderNamedAfterDomain(message) ||
+    getUnverifiedLinks(message).length > 0
+  ) {
+    return undefined;
+  }
+  return {
+    code: 'reassurance_consistent_sender',
+    weight: -1.5,
+    title: "The sender's address matches their name",
+    detail: `${from.host.domain} fits who the message says it's from, though an address can be forged.`,
+    matchedSubstrings: [from.sourceText],
   };
 }
 
@@ -161,5 +182,6 @@ export const REASSURANCE_DETECTORS = [
   detectOfficialSender,
   detectOfficialPhone,
   detectConsistentSender,
+  detectConsistentAddress,
   detectCodeDelivery,
 ];

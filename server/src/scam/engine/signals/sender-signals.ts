@@ -1,14 +1,12 @@
 import {findBrandByHost, isBrandHost} from '../brands/brand-index.js';
 import {findImitatedBrand} from '../brands/find-imitated-brand.js';
 import {classifyHost} from '../domains/classify-host.js';
-import {
-  FREE_MAILBOX_DOMAINS,
-  THROWAWAY_SUFFIXES,
-} from '../domains/domain-lists.js';
+import {THROWAWAY_SUFFIXES} from '../domains/domain-lists.js';
+import {isFreeMailboxHost} from '../domains/is-free-mailbox.js';
 import {isRandomLabel} from '../domains/is-random-label.js';
 import type {Message} from '../message/parse-message.js';
 import type {Finding} from './finding.js';
-import {isSenderNamedAfterDomain} from './link-ownership.js';
+import {isSenderNamedAfterDomain} from '../message/link-ownership.js';
 
 const ORGANIZATION_NAME =
   /\b(?:support|security|billing|bank|admin(?:istrator)?|help ?desk|department|dept|customer (?:service|care)|invoice|payroll|rewards?|delivery|lottery|federal|account)\b/i;
@@ -24,7 +22,8 @@ function detectSenderBrandMismatch({
   if (!from || !host || !claim) {
     return undefined;
   }
-  const isFreeMailbox = FREE_MAILBOX_DOMAINS.has(host.hostname);
+  const isFreeMailbox =
+    isFreeMailboxHost(host) && from.localPart !== 'postmaster';
   const isKnownSender =
     claimedBrands.some(({brand}) => isBrandHost(brand, host)) ||
     classifyHost(host) === 'official';
@@ -75,7 +74,7 @@ function detectSenderLookalike({
   if (
     !from?.host ||
     classifyHost(from.host) !== 'unknown' ||
-    FREE_MAILBOX_DOMAINS.has(from.host.hostname)
+    isFreeMailboxHost(from.host)
   ) {
     return undefined;
   }
@@ -99,7 +98,7 @@ function detectSenderLookalike({
 function detectFreeMailbox({headers: {from}}: Message): Finding | undefined {
   if (
     !from?.host ||
-    !FREE_MAILBOX_DOMAINS.has(from.host.hostname) ||
+    !isFreeMailboxHost(from.host) ||
     !ORGANIZATION_NAME.test(from.displayName)
   ) {
     return undefined;
@@ -141,11 +140,7 @@ function detectUnusualAddress(message: Message): Finding | undefined {
 function detectReplyToMismatch({
   headers: {from, replyTo},
 }: Message): Finding | undefined {
-  if (
-    !from?.host ||
-    !replyTo?.host ||
-    !FREE_MAILBOX_DOMAINS.has(replyTo.host.hostname)
-  ) {
+  if (!from?.host || !replyTo?.host || !isFreeMailboxHost(replyTo.host)) {
     return undefined;
   }
   if (
@@ -158,10 +153,7 @@ function detectReplyToMismatch({
     code: 'sender_reply_to_mismatch',
     // Document and payment services send on a customer's behalf and route replies to the customer.
     weight:
-      findBrandByHost(from.host) &&
-      !FREE_MAILBOX_DOMAINS.has(from.host.hostname)
-        ? 0.75
-        : 1.75,
+      findBrandByHost(from.host) && !isFreeMailboxHost(from.host) ? 0.75 : 1.75,
     title: 'Your reply would go somewhere else',
     detail: `Replies go to a personal account at ${replyTo.host.domain}, not to the sender's address.`,
     matchedSubstrings: [replyTo.sourceText],
@@ -211,10 +203,7 @@ export function detectUnverifiedSender(
   ) {
     return undefined;
   }
-  if (
-    classifyHost(from.host) !== 'unknown' &&
-    !FREE_MAILBOX_DOMAINS.has(from.host.hostname)
-  ) {
+  if (classifyHost(from.host) !== 'unknown' && !isFreeMailboxHost(from.host)) {
     return undefined;
   }
   return {

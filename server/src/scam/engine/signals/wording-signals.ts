@@ -6,8 +6,11 @@ import type {Finding} from './finding.js';
 export const MAX_WORDING_WEIGHT = 3.5;
 const MIN_WORDING_WEIGHT = -1.5;
 /** The weight of wording that the classifier finds as likely to be a scam as not. */
-const NEUTRAL_WORDING_WEIGHT = 2;
-const WEIGHT_PER_LOG_ODDS = 1;
+const NEUTRAL_WORDING_WEIGHT = 1.9;
+/** The same for a plain notice, which gives a scammer no way to get anything back. */
+const NEUTRAL_NOTICE_WEIGHT = 0.75;
+const INVITES_RESPONSE =
+  /\?|_(?:link|phone|email)_|\b(?:i|me|my|click|tap|link|visit|call|reply(?! stop)|send|http|https|attached|attachment|below|here)\b/;
 
 export interface WordingAssessment {
   weight: number;
@@ -20,12 +23,12 @@ export function assessWording(
   model: WordingModel,
 ): WordingAssessment {
   const {logOdds, strongestPhrases} = scoreWording(message.prose, model);
+  const neutralWeight = INVITES_RESPONSE.test(message.prose.text)
+    ? NEUTRAL_WORDING_WEIGHT
+    : NEUTRAL_NOTICE_WEIGHT;
   const weight = Math.min(
     MAX_WORDING_WEIGHT,
-    Math.max(
-      MIN_WORDING_WEIGHT,
-      NEUTRAL_WORDING_WEIGHT + WEIGHT_PER_LOG_ODDS * logOdds,
-    ),
+    Math.max(MIN_WORDING_WEIGHT, neutralWeight + logOdds),
   );
   if (logOdds <= 0) {
     return {weight};

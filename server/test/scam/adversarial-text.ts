@@ -1,0 +1,42 @@
+/** Fragments that, when repeated, start many matches of some pattern in the engine and finish none. */
+export const ADVERSARIAL_FRAGMENTS = [
+  'a',
+  'aI',
+  'a0',
+  'a.',
+  'a-',
+  'a@',
+  'a ',
+  '1',
+  '1,',
+  '1 ',
+  '$1',
+  '•',
+  ' ',
+  '\n',
+  '> ',
+  '.',
+  '[',
+  'é',
+  'раyраl ',
+  '\u200b a',
+  'http://',
+  'http://a.',
+  'www.',
+  'a.com ',
+  'a.com/.',
+  'usps.com [',
+  'a-\n',
+  'From: a\n',
+  'From: ',
+  'your account ',
+  'send me the ',
+  'never ask pay now ',
+  'if you do not ',
+  'is this ',
+  'USPS ',
+];
+
+export function repeatToLength(fragment: string, length: number): string {
+  return fragment.repeat(Math.ceil(length / fragment.length)).slice(0, length);
+}

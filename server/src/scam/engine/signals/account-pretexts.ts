@@ -59,7 +59,9 @@ const detectMailboxProblem = definePhraseSignal({
   isLure: true,
   rules: [
     {
-      weight: 2, anyOf: [/(?:e-?mail|mail) (?:quota|password) ~ (?:expire[sd]?|exceeded|validation)|(?:mail ?box|web ?mail|e-?mail account|mail account) ~ (?:full|quota|exceeded|upgraded?|expire[sd]?|de-?activat(?:ed|ion)|shut ?down|closed|suspended|re-?validat(?:e|ion))/,
+      weight: 2,
+      anyOf: [
+        /(?:e-?mail|mail) (?:quota|password) ~ (?:expire[sd]?|exceeded|validation)|(?:mail ?box|web ?mail|e-?mail account|mail account) ~ (?:full|quota|exceeded|upgraded?|expire[sd]?|de-?activat(?:ed|ion)|shut ?down|closed|suspended|re-?validat(?:e|ion))/,
         /(?:upgrade|validate|re-?validate|verify) your (?:mail ?box|webmail|e-?mail account)/,
         /(?:pending|undelivered|held|quarantined|incoming) (?:incoming )?(?:e-?mails|mails|messages) ~~ (?:release|retrieve|recover|restore|click|review)/,
         /(?:keep|retain|continue (?:with|using)) (?:the |your |my )?(?:same|current) password/,
@@ -114,7 +116,7 @@ const detectInvoiceCallback = definePhraseSignal({
       ],
     },
     {
-      weight: 3.5,,
+      weight: 3.5,
       anyOf: [
         /(?:cancel|cancellation|refunds?|dispute|did(?: not|n'?t) (?:make|authori[sz]e|place)|not you) ~~ _phone_/,
         /_phone_ ~ (?:cancel|refund|dispute|opt out)/,

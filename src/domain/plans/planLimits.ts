@@ -16,3 +16,7 @@ export const ADVISOR_LIMITS: Record<Tier, number> = {
 
 export const FREE_EMAIL_CHECKS_PER_MONTH = 1;
 export const FREE_SCAM_CHECKS_PER_INSTALL = 1;
+export const FREE_QUESTIONS_PER_INSTALL = 1;
+export const TRIAL_DAY_COUNT = 7;
+/** Includes the owner. */
+export const FAMILY_SIZE = 5;

@@ -1,5 +1,7 @@
+import {addMonths} from 'date-fns/addMonths';
+import {startOfMonth} from 'date-fns/startOfMonth';
 import type {AppData} from '../appData';
-import {toMonthKey} from '../dates';
+import {toDay, toMonthKey} from '../dates';
 import {
   FREE_EMAIL_CHECKS_PER_MONTH,
   FREE_SCAM_CHECKS_PER_INSTALL,
@@ -17,6 +19,11 @@ export function getCurrentUsage(data: AppData, now: Date): Usage {
   return data.usage.monthKey === monthKey
     ? data.usage
     : {...INITIAL_USAGE, monthKey};
+}
+
+/** Returns the first local day of the next month, YYYY-MM-DD. */
+export function getQuotaResetDay(now: Date): string {
+  return toDay(startOfMonth(addMonths(now, 1)));
 }
 
 export function canCheckEmail(data: AppData, now: Date): boolean {

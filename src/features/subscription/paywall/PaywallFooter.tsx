@@ -1,0 +1,56 @@
+import type {ReactElement} from 'react';
+import {TIER_NAMES, TRIAL_DAY_COUNT} from '../../../domain/plans/planLimits';
+import {getPurchasedTier} from '../../../domain/plans/resolveEntitlement';
+import {canStartTrial} from '../../../domain/plans/trial';
+import {AppText} from '../../../shared/components/AppText';
+import {Button} from '../../../shared/components/Button';
+import {useAppData} from '../../../shared/hooks/useAppData';
+import {formatPrice, PERIOD_LABELS} from './formatPrice';
+import type {PlanChoice} from './TierPicker';
+import type {PaywallActions} from './usePaywallActions';
+
+type Props = {choice: PlanChoice; actions: PaywallActions};
+
+export function PaywallFooter({
+  choice: {tier, period},
+  actions: {run, pendingAction},
+}: Props): ReactElement {
+  const hasTrial = useAppData(({plan}, now) => canStartTrial(plan, now));
+  const purchasedTier = useAppData(({plan}, now) =>
+    getPurchasedTier(plan, now),
+  );
+  if (tier === purchasedTier) {
+    return (
+      <Button
+        label="Change billing or cancel"
+        isLoading={pendingAction === 'manage'}
+        onPress={() => run('manage')}
+      />
+    );
+  }
+  return (
+    <>
+      {hasTrial && (
+        <>
+          <Button
+            label={`Start ${TRIAL_DAY_COUNT}-day free trial`}
+            isLoading={pendingAction === 'trial'}
+            onPress={() => run('trial')}
+          />
+          <AppText
+            variant="secondary"
+            color="muted"
+            className="pt-1 text-center">
+            No payment. It ends by itself.
+          </AppText>
+        </>
+      )}
+      <Button
+        variant={hasTrial ? 'text' : 'primary'}
+        label={`Get ${TIER_NAMES[tier]} · ${formatPrice(tier, period)} ${PERIOD_LABELS[period]}`}
+        isLoading={pendingAction === 'purchase'}
+        onPress={() => run('purchase')}
+      />
+    </>
+  );
+}

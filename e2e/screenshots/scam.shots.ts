@@ -28,7 +28,7 @@ ${'This notice was sent to you as part of our commitment to keeping your account
 
 const MESSAGES = {
   suspicious:
-    'Hi, is this Anna? We met at the wine tasting last week. Sorry if I have the wrong number!',
+    'Your order is ready for review. Please confirm your details at https://bit.ly/3xK9p',
   safe: 'Your Amazon package was delivered to your front door. See the photo at https://www.amazon.com/orders',
   inconclusive: 'Hola, su paquete no pudo ser entregado por la tarde.',
   'long-email': LONG_EMAIL,

@@ -6,7 +6,7 @@ const LABELLED_PASSWORD =
 const PLAIN_WORD = /^[A-Za-z][a-z'-]*[!?:]?$/;
 /** Words that continue a sentence about a password, as in "your password is expiring". */
 const SENTENCE_WORD =
-  /^(?:\w+(?:ed|ing)|click|tap|go|visit|please|use|enter|follow|call|reply|the|a|to|your|you|we|if|not|no|now|about|set|due|reset|safe|secure|weak|strong|wrong|correct|incorrect|valid|invalid|stolen|unsafe|private|ready)[!?:]?$/i;
+  /^(?:\w+(?:ed|ing)|click|confirm|tap|go|visit|please|use|enter|follow|call|reply|the|a|to|your|you|we|if|not|no|now|about|set|due|reset|safe|secure|weak|strong|wrong|correct|incorrect|valid|invalid|stolen|unsafe|private|ready)[!?:]?$/i;
 
 function isPassword(label: string, value: string, following: string): boolean {
   if (!PLAIN_WORD.test(value)) {

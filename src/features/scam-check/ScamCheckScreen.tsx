@@ -1,14 +1,15 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useRef, useState, type ReactElement} from 'react';
 import type {ScrollView} from 'react-native';
 import type {ScamInputType} from '../../domain/scam/scamRecords';
 import {Button} from '../../shared/components/Button';
+import {DiscardChangesSheet} from '../../shared/components/DiscardChangesSheet';
 import {FailureNotice} from '../../shared/components/FailureNotice';
 import {PageTitle} from '../../shared/components/Headings';
 import {Screen} from '../../shared/components/Screen';
 import {SegmentedControl} from '../../shared/components/SegmentedControl';
 import {SkeletonRows} from '../../shared/components/SkeletonRows';
 import {CheckTermsCard} from './input/CheckTermsCard';
-import {DiscardGuard} from './input/DiscardGuard';
 import {MessageField} from './input/MessageField';
 import {ScamHistory} from './input/ScamHistory';
 import {useScamForm} from './input/useScamForm';
@@ -25,6 +26,7 @@ const INPUT_OPTIONS: {value: ScamInputType; label: string}[] = [
 export function ScamCheckScreen(): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const [isCropping, setIsCropping] = useState(false);
+  const isFocused = useIsFocused();
   const form = useScamForm();
   const photoInput = usePhotoInput(() => setIsCropping(true));
 
@@ -95,7 +97,12 @@ export function ScamCheckScreen(): ReactElement {
           <ScamHistory />
         </>
       )}
-      <DiscardGuard hasDraft={form.hasDraft && !form.isPending} />
+      <DiscardChangesSheet
+        hasChanges={isFocused && form.hasDraft}
+        title="Leave without checking?"
+        text="The text you entered will be cleared."
+        confirmLabel="Leave"
+      />
     </Screen>
   );
 }

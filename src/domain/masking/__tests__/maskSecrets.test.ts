@@ -30,6 +30,7 @@ test.each([
     'G-•••••• is your Google verification code',
   ],
   ['Use 4829 to verify your number', 'Use •••• to verify your number'],
+  ['To approve it, use 582270.', 'To approve it, use ••••••.'],
   ['PIN 4829', 'PIN ••••'],
   ['Password: sunshine and more', 'Password: •••••••• and more'],
   [
@@ -58,6 +59,7 @@ test.each([
   'Your password was changed on May 4, 2026',
   'Use promo code SAVE20 in zip code 94103',
   'Never share this code. Text STOP to 72975',
+  'Text YES to 85069 to verify',
   'The code is worth $2500',
   'Did you order from amazon.com?',
 ])('keeps %j', text => {

@@ -26,7 +26,7 @@ export function CheckTermsCard(): ReactElement {
       )}
       <DetailRow
         icon={EyeOff}
-        title="Our server doesn't keep your message"
+        title="We don't keep your message"
         text="Your phone hides the card numbers, codes and passwords it finds before sending."
       />
     </Card>

@@ -24,7 +24,7 @@ const FIELD_LABELS: Record<
 > = {
   text: {
     label: 'Message',
-    placeholder: 'Press and hold the message, choose Copy, then paste it here',
+    placeholder: 'Copy the message, then paste it here',
   },
   image: {
     label: 'Text from your photo',
@@ -32,7 +32,7 @@ const FIELD_LABELS: Record<
   },
   email: {
     label: 'Email message',
-    placeholder: 'Paste the whole email, with its From line if you can',
+    placeholder: 'Paste the email with its From line',
   },
 };
 

@@ -68,7 +68,7 @@ export function CropStep({
   const isEmpty = selectedLines.length === 0;
   const emptyHint =
     mode === 'crop'
-      ? 'No readable text in the box. Make it bigger.'
+      ? 'No readable text in the box.'
       : 'Choose at least one line.';
   const footer = (
     <Button
@@ -83,7 +83,7 @@ export function CropStep({
   );
 
   return (
-    <ScreenFrame title="Select the message" footer={footer}>
+    <ScreenFrame title="Crop photo" footer={footer}>
       <View className="gap-3 px-4 pt-2">
         <SegmentedControl<Mode>
           label="How to select"

@@ -6,6 +6,9 @@ import {AppText} from '../../../shared/components/AppText';
 import {Card} from '../../../shared/components/Card';
 import {TextLink} from '../../../shared/components/TextLink';
 
+const MAX_SHORT_TEXT_LENGTH = 320;
+const COLLAPSED_LINE_COUNT = 7;
+
 type Props = {check: ScamCheck; maskedText: string | undefined};
 
 /** The text is not selectable, because the system's selection menu offers to open links. */
@@ -16,9 +19,14 @@ export function MessageCard({check, maskedText}: Props): ReactElement {
     () => splitByEvidence(text, check.signals),
     [text, check.signals],
   );
+  const isLong = check.excerpt.length > MAX_SHORT_TEXT_LENGTH;
+  const isPartial = check.isExcerptTruncated && maskedText === undefined;
   return (
     <Card className="gap-2 p-4">
-      <AppText>
+      <AppText
+        numberOfLines={
+          isLong && !isExpanded ? COLLAPSED_LINE_COUNT : undefined
+        }>
         {segments.map(segment =>
           segment.isEvidence ? (
             <Text
@@ -32,19 +40,19 @@ export function MessageCard({check, maskedText}: Props): ReactElement {
           ),
         )}
       </AppText>
-      {check.isExcerptTruncated &&
-        (maskedText ? (
-          <View className="-my-2">
-            <TextLink
-              label={isExpanded ? 'Show less' : 'Show the whole message'}
-              onPress={() => setIsExpanded(!isExpanded)}
-            />
-          </View>
-        ) : (
-          <AppText variant="secondary" color="muted">
-            We checked the whole message and saved only its start.
-          </AppText>
-        ))}
+      {isExpanded && isPartial && (
+        <AppText variant="secondary" color="muted">
+          We checked the whole message and saved only its start.
+        </AppText>
+      )}
+      {isLong && (
+        <View className="-my-2">
+          <TextLink
+            label={isExpanded ? 'Show less' : 'Show more'}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        </View>
+      )}
     </Card>
   );
 }

@@ -106,7 +106,7 @@ test('brokers: first visit and the profile form', async ({page}) => {
   await page.getByLabel('Phone (optional)').fill('555');
   await press(page, 'Save');
   await capturePhone(page, 'broker-profile-errors');
-  await press(page, 'Back');
+  await press(page, /^Back$/);
   await capturePhone(page, 'broker-profile-discard');
   await press(page, 'Cancel');
   await fillProfile(page, 'Dana Whitfield', 'Fresno');
@@ -156,7 +156,7 @@ test('brokers: every status, and a due re-check', async ({page}) => {
   await capturePhone(page, 'broker-due');
   await press(page, /^Removed$/);
   await capturePhone(page, 'broker-removed');
-  await press(page, 'Back');
+  await press(page, /^Back$/);
   await press(page, /^María/);
   await press(page, 'Delete my details');
   await capturePhone(page, 'broker-profile-delete');
@@ -188,8 +188,8 @@ test('brokers: a profile that cannot be read', async ({page}) => {
   await injectFault(page, 'secretStore.getSecret');
   await press(page, 'Enter my details');
   await capturePhone(page, 'broker-profile-keychain-failed');
-  await press(page, 'Back');
-  await press(page, 'Back');
+  await press(page, /^Back$/);
+  await press(page, /^Back$/);
   await press(page, /^Data brokers/);
   await capturePhone(page, 'brokers-keychain-failed');
   await injectFault(page, 'secretStore.getSecret', 'pending');

@@ -10,6 +10,7 @@ import {
 import {AppText} from '../../shared/components/AppText';
 import {Button} from '../../shared/components/Button';
 import {ConfirmSheet} from '../../shared/components/ConfirmSheet';
+import {DiscardChangesSheet} from '../../shared/components/DiscardChangesSheet';
 import {PageTitle} from '../../shared/components/Headings';
 import {Notice} from '../../shared/components/Notice';
 import {Screen} from '../../shared/components/Screen';
@@ -20,7 +21,6 @@ import {
   deleteBrokerProfile,
   saveBrokerProfile,
 } from '../../store/actions/brokerProfileActions';
-import {DiscardChangesSheet} from './DiscardChangesSheet';
 import {ProfileFields} from './ProfileFields';
 
 export const PROFILE_SCREEN_TITLE = 'Your details';
@@ -102,7 +102,12 @@ export function ProfileForm({
         onConfirm={deleteProfile}
         onClose={() => setIsConfirmingDelete(false)}
       />
-      <DiscardChangesSheet hasChanges={form.formState.isDirty && !isFinished} />
+      <DiscardChangesSheet
+        hasChanges={form.formState.isDirty && !isFinished}
+        title="Leave without saving?"
+        text="What you typed will be lost."
+        confirmLabel="Discard changes"
+      />
     </Screen>
   );
 }

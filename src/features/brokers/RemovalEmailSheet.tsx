@@ -46,7 +46,9 @@ export function RemovalEmailSheet({
           <AppText variant="secondary" color="muted">
             To
           </AppText>
-          <AppText selectable>{to}</AppText>
+          <AppText selectable variant="secondaryStrong">
+            {to}
+          </AppText>
           <TextLink
             label={isCopied ? 'Address copied' : 'Copy address'}
             icon={isCopied ? Check : Copy}

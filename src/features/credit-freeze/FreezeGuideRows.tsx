@@ -2,7 +2,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import Info from 'lucide-react-native/icons/info';
 import Mail from 'lucide-react-native/icons/mail';
 import ShieldPlus from 'lucide-react-native/icons/shield-plus';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {BUREAUS} from '../../../core/records';
 import {
@@ -16,9 +16,7 @@ import {AppText} from '../../shared/components/AppText';
 import {ListCard} from '../../shared/components/Card';
 import {StepLinks} from '../../shared/components/ExternalLink';
 import {Section} from '../../shared/components/Headings';
-import {IconTile} from '../../shared/components/IconTile';
-import {ListRow} from '../../shared/components/ListRow';
-import {Sheet} from '../../shared/components/Sheet';
+import {SheetRow} from '../../shared/components/SheetRow';
 
 type Guide = {
   icon: LucideIcon;
@@ -54,33 +52,19 @@ const GUIDES: Guide[] = [
   },
 ];
 
-function GuideRow({guide}: {guide: Guide}): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
+function GuideEntries({entries}: Pick<Guide, 'entries'>): ReactElement {
   return (
-    <>
-      <ListRow
-        leading={<IconTile icon={guide.icon} />}
-        title={guide.title}
-        subtitle={guide.subtitle}
-        onPress={() => setIsOpen(true)}
-      />
-      <Sheet
-        isVisible={isOpen}
-        title={guide.title}
-        onClose={() => setIsOpen(false)}>
-        <ListCard>
-          {guide.entries.map(entry => (
-            <View key={entry.title} className="px-4 py-3">
-              <AppText variant="strong">{entry.title}</AppText>
-              <AppText selectable variant="secondary" color="muted">
-                {entry.text}
-              </AppText>
-              <StepLinks step={entry} />
-            </View>
-          ))}
-        </ListCard>
-      </Sheet>
-    </>
+    <ListCard>
+      {entries.map(entry => (
+        <View key={entry.title} className="px-4 py-3">
+          <AppText variant="strong">{entry.title}</AppText>
+          <AppText selectable variant="secondary" color="muted">
+            {entry.text}
+          </AppText>
+          <StepLinks step={entry} />
+        </View>
+      ))}
+    </ListCard>
   );
 }
 
@@ -88,8 +72,10 @@ export function FreezeGuideRows(): ReactElement {
   return (
     <Section title="Good to know">
       <ListCard>
-        {GUIDES.map(guide => (
-          <GuideRow key={guide.title} guide={guide} />
+        {GUIDES.map(({entries, ...rowProps}) => (
+          <SheetRow key={rowProps.title} {...rowProps}>
+            <GuideEntries entries={entries} />
+          </SheetRow>
         ))}
       </ListCard>
     </Section>

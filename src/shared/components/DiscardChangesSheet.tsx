@@ -3,15 +3,21 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
-import {ConfirmSheet} from '../../shared/components/ConfirmSheet';
-import {useAppNavigation} from '../../shared/hooks/useAppNavigation';
+import {useAppNavigation} from '../hooks/useAppNavigation';
+import {ConfirmSheet} from './ConfirmSheet';
+
+type Props = {
+  hasChanges: boolean;
+  title: string;
+  text: string;
+  confirmLabel: string;
+};
 
 /** Intercepts the back button and the back gesture while `hasChanges` is true. */
 export function DiscardChangesSheet({
   hasChanges,
-}: {
-  hasChanges: boolean;
-}): ReactElement {
+  ...sheetProps
+}: Props): ReactElement {
   const navigation = useAppNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   usePreventRemove(hasChanges, ({data}) => setBlockedAction(data.action));
@@ -26,11 +32,9 @@ export function DiscardChangesSheet({
   return (
     <ConfirmSheet
       isVisible={blockedAction !== undefined}
-      title="Leave without saving?"
-      text="What you typed will be lost."
-      confirmLabel="Discard changes"
       onConfirm={discardChanges}
       onClose={() => setBlockedAction(undefined)}
+      {...sheetProps}
     />
   );
 }

@@ -1,8 +1,15 @@
+import {createEditTimestamp} from '../../../core/sync/timestamps';
 import type {AppData} from '../appData';
 
-/** An edit must win over everything already received, whatever the two clocks say. */
-export function getEditTimestamp(data: AppData, now: Date): string {
-  const {latestReceivedAt} = data.sync;
-  const earliestTime = latestReceivedAt ? Date.parse(latestReceivedAt) + 1 : 0;
-  return new Date(Math.max(now.getTime(), earliestTime)).toISOString();
+/** An edit must win over everything already received and over `previousUpdatedAt`, whatever the two clocks say. */
+export function getEditTimestamp(
+  data: AppData,
+  now: Date,
+  previousUpdatedAt?: string,
+): string {
+  return createEditTimestamp(
+    now,
+    data.sync.latestReceivedAt,
+    previousUpdatedAt,
+  );
 }

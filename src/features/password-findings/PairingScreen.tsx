@@ -1,7 +1,19 @@
 import type {ReactElement} from 'react';
-import {Screen} from '../../shared/components/Screen';
+import {getPairingState} from '../../domain/findings/pairing';
+import {useAppData} from '../../shared/hooks/useAppData';
+import {CompanionIntro} from './CompanionIntro';
+import {PairedComputer} from './pairing/PairedComputer';
+import {PairingInstructions} from './pairing/PairingInstructions';
+import {useSyncPolling} from './useSyncPolling';
 
-// HANDOVER
+const VIEWS = {
+  unpaired: CompanionIntro,
+  waiting: PairingInstructions,
+  paired: PairedComputer,
+};
+
 export function PairingScreen(): ReactElement {
-  return <Screen title="Pairing">{null}</Screen>;
+  const StateScreen = VIEWS[useAppData(getPairingState)];
+  useSyncPolling();
+  return <StateScreen title="Computer sync" />;
 }

@@ -1,0 +1,34 @@
+import {useState, type ReactElement} from 'react';
+import {Button} from '../../../shared/components/Button';
+import {ConfirmSheet} from '../../../shared/components/ConfirmSheet';
+import {useRuntime} from '../../../shared/hooks/useRuntime';
+import {unpairDesktop} from '../../../store/actions/syncActions';
+
+/** `text` tells the user what unpairing removes. */
+export function UnpairButton({text}: {text: string}): ReactElement {
+  const runtime = useRuntime();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function confirmUnpair(): void {
+    setIsConfirming(false);
+    void unpairDesktop(runtime);
+  }
+
+  return (
+    <>
+      <Button
+        variant="dangerText"
+        label="Unpair"
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        isVisible={isConfirming}
+        title="Unpair your computer?"
+        text={text}
+        confirmLabel="Yes, unpair"
+        onConfirm={confirmUnpair}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

@@ -43,5 +43,9 @@ export function createDevEnvironment({
     billing,
     clock,
   });
+  // The fake store keeps nothing, so it resumes from the last entitlement that it reported.
+  void runtime.store.load().then(() => {
+    billing.entitlement = runtime.store.getData().plan.billing;
+  });
   return {runtime, billing, clock, network, mockServerUrl};
 }

@@ -26,6 +26,10 @@
         font-family:
           -apple-system, Inter, Roboto, system-ui, sans-serif !important;
       }
+      /* react-native-web ignores thumbColor while a switch is on. */
+      div:has(> input[role='switch']) > div:nth-child(2) {
+        background-color: white !important;
+      }
     </style>
   </head>
   <body>

@@ -73,5 +73,5 @@ export function setTaskCompletion(
     task.steps = task.steps.map(step => ({...step, done: false}));
   }
   task.state = isDone ? 'done' : getUnfinishedState(task);
-  task.updatedAt = getEditTimestamp(draft, now);
+  task.updatedAt = getEditTimestamp(draft, now, task.updatedAt);
 }

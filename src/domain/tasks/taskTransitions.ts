@@ -89,7 +89,7 @@ export function toggleTaskStep(
     return;
   }
   step.done = !step.done;
-  task.updatedAt = getEditTimestamp(draft, now);
+  task.updatedAt = getEditTimestamp(draft, now, task.updatedAt);
   if (task.state !== 'done') {
     task.state = getUnfinishedState(task);
   }

@@ -74,7 +74,7 @@ export function BreachCard({
         subtitle={formatSubtitle(breach, isExpanded)}
         badge={badge}
         trailing={
-          badge ? undefined : (
+          badge && isExpanded ? undefined : (
             <Icon
               icon={isExpanded ? ChevronUp : ChevronDown}
               color="muted"

@@ -8,7 +8,7 @@ export function BreachCredit(): ReactElement {
   return (
     <View className="px-1 pt-1">
       <AppText variant="secondary" color="muted">
-        Breach details come from Have I Been Pwned (CC BY 4.0).
+        Breach details: Have I Been Pwned, CC BY 4.0
       </AppText>
       <ExternalLink
         label="haveibeenpwned.com"

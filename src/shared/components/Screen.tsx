@@ -40,7 +40,11 @@ export function ScreenFrame({
   const insets = useSafeAreaInsets();
   const bottomInset = isTab ? 0 : insets.bottom;
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+    // The keyboard covers the bottom inset, so the offset removes that gap.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.fill}>
       <View
         className="flex-1 bg-background"
         style={{

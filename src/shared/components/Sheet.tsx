@@ -45,9 +45,9 @@ export function Sheet({
             className="min-h-20 grow"
           />
           <View
-            className="w-full max-w-2xl shrink self-center rounded-t-hero bg-background"
+            className="w-full max-w-2xl shrink self-center rounded-t-hero border border-b-0 border-border bg-background"
             style={{paddingBottom: insets.bottom}}>
-            <View className="flex-row items-center pl-5 pr-2 pt-3">
+            <View className="flex-row items-center pb-1 pl-5 pr-2 pt-3">
               <AppText variant="heading" role="heading" className="flex-1">
                 {title}
               </AppText>

@@ -34,6 +34,7 @@ export default defineConfig({
       testMatch: '*.shots.ts',
       timeout: 600_000,
     },
+    {name: 'bench', testDir: 'e2e', testMatch: '*.bench.ts', timeout: 600_000},
   ],
   webServer: [
     {

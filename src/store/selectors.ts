@@ -16,9 +16,30 @@ export function selectToday(_data: AppData, now: Date): string {
   return toDay(now);
 }
 
+function haveSameOutcomes(
+  left: AppData['tasks'],
+  right: AppData['tasks'],
+): boolean {
+  const leftTasks = Object.values(left);
+  return (
+    leftTasks.length === Object.keys(right).length &&
+    leftTasks.every(
+      ({id, priority, state}) =>
+        right[id]?.priority === priority &&
+        (right[id].state === 'done') === (state === 'done'),
+    )
+  );
+}
+
+/** Keeps the previous collection while only steps change, so that ticking one recomputes no list. */
+const getScoredTasks = lruMemoize(
+  (tasks: AppData['tasks']) => tasks,
+  haveSameOutcomes,
+);
+
 const selectScoredData = createSelector(
   [
-    (data: AppData) => data.tasks,
+    (data: AppData) => getScoredTasks(data.tasks),
     (data: AppData) => data.freezes,
     (data: AppData) => data.findings,
     (data: AppData) => data.brokerRecords,

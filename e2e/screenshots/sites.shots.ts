@@ -87,7 +87,6 @@ test('the site list and a site in each status', async ({page}) => {
   await capturePhone(page, 'sites');
   await captureSite(page, 'Example Shop', 'site-new-breach');
   await captureSite(page, 'Google', 'site-no-known-breach');
-  await captureSite(page, 'My credit union', 'site-not-watched');
   await captureSite(page, LONG_LABEL, 'site-long');
   await press(page, /^Trailmap/);
   await press(page, /^Fix: Trailmap/);
@@ -99,6 +98,17 @@ test('the site list and a site in each status', async ({page}) => {
   await capturePhone(page, 'sites-swiped');
   await press(page, 'Delete Google');
   await capturePhone(page, 'sites-delete');
+});
+
+test('a site without a web address', async ({page}) => {
+  await routeCatalogue(page);
+  await openPhone(page, {seed: seedSites});
+  await openSites(page);
+  await press(page, /^My credit union/);
+  await capturePhone(page, 'site-not-watched');
+  await press(page, 'Add its web address');
+  await press(page, 'Start watching');
+  await capturePhone(page, 'site-address-error');
 });
 
 test('the site list without a current catalogue', async ({page}) => {

@@ -21,3 +21,13 @@ export const siteInputSchema = object({
     ),
 });
 export type SiteInput = InferType<typeof siteInputSchema>;
+
+export const siteAddressSchema = object({
+  text: string()
+    .defined()
+    .test(
+      'hasDomain',
+      'Type a web address, such as example.com.',
+      text => getCanonicalDomain(text) !== null,
+    ),
+});

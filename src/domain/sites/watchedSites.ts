@@ -33,7 +33,22 @@ export function getSiteKey({domain, label}: SiteIdentity): string {
   return domain === '' ? `label:${label.toLowerCase()}` : domain;
 }
 
-/** A duplicate changes nothing. The breaches that are cached now become the site's history. */
+/** The breaches that are cached when watching starts become the site's history. */
+function createWatchBaseline(
+  draft: AppData,
+  domain: string,
+  now: Date,
+): Pick<WatchedSite, 'addedAt' | 'lastSeenBreachId' | 'seenBreachIds'> {
+  const knownBreaches =
+    getBreachIndex(getSnapshot(draft.breaches)).get(domain) ?? [];
+  return {
+    addedAt: now.toISOString(),
+    lastSeenBreachId: knownBreaches[0]?.id,
+    seenBreachIds: knownBreaches.map(breach => breach.id),
+  };
+}
+
+/** A duplicate changes nothing. */
 export function addWatchedSite(
   draft: AppData,
   {id, domain, label, signInMethod}: NewSite,
@@ -45,16 +60,31 @@ export function addWatchedSite(
   if (Object.values(sites).some(other => getSiteKey(other) === key)) {
     return;
   }
-  const knownBreaches =
-    getBreachIndex(getSnapshot(draft.breaches)).get(site.domain) ?? [];
   draft.sites[id] = {
     id,
     ...site,
-    addedAt: now.toISOString(),
-    lastSeenBreachId: knownBreaches[0]?.id,
-    seenBreachIds: knownBreaches.map(breach => breach.id),
     signInMethod,
+    ...createWatchBaseline(draft, site.domain, now),
   };
+}
+
+/** Starts watching a site that has only a name. An invalid or already watched `address` changes nothing. */
+export function setSiteDomain(
+  draft: AppData,
+  siteId: string,
+  address: string,
+  now: Date,
+): void {
+  const site = draft.sites[siteId];
+  const domain = getCanonicalDomain(address);
+  const sites = getSnapshot(draft.sites);
+  if (site?.domain === '' && domain && !findWatchedSite({sites}, domain)) {
+    draft.sites[siteId] = {
+      ...site,
+      domain,
+      ...createWatchBaseline(draft, domain, now),
+    };
+  }
 }
 
 /** Also deletes the site's alerts and tasks. Its breaches stay, because email results share them. */

@@ -10,6 +10,7 @@ import {
 } from '../../domain/sign-in/signInGuide';
 import {getSignInTaskRef} from '../../domain/sign-in/signInTaskRules';
 import {findTask} from '../../domain/tasks/taskRecord';
+import {AppText} from '../../shared/components/AppText';
 import {Button} from '../../shared/components/Button';
 import {PageTitle, Section} from '../../shared/components/Headings';
 import {MissingRecordScreen} from '../../shared/components/MissingRecordScreen';
@@ -23,6 +24,7 @@ import {useRuntime} from '../../shared/hooks/useRuntime';
 import type {ScreenProps} from '../../shared/routes';
 import {GuideNotes} from './GuideNotes';
 import {MethodPicker} from './MethodPicker';
+import {NextAccountSection} from './NextAccountSection';
 import {RecordedMethodCard} from './RecordedMethodCard';
 
 const TITLE = 'Stronger sign-in';
@@ -33,11 +35,13 @@ function SignInGuide({site}: {site: WatchedSite}): ReactElement {
   const task = useAppData(data => findTask(data, getSignInTaskRef(site.id)));
   const [method, setMethod] = useState(() => getTaskMethod(site, task));
   const [isAskingMethod, setIsAskingMethod] = useState(false);
+  const [hasJustRecorded, setHasJustRecorded] = useState(false);
   const steps = getGuideSteps(site, task, method);
   const doneCount = steps.filter(step => step.done).length;
   const progress = `${doneCount} of ${formatCount(steps.length, 'step')}`;
   const recordedMethod =
     site.signInMethod === 'none' ? undefined : site.signInMethod;
+  const isMethodRecorded = method === recordedMethod;
 
   function toggleStep(stepIndex: number): void {
     store.update((draft, now) =>
@@ -45,7 +49,7 @@ function SignInGuide({site}: {site: WatchedSite}): ReactElement {
     );
     const isLastOpenStep =
       doneCount === steps.length - 1 && !steps[stepIndex]?.done;
-    setIsAskingMethod(isLastOpenStep && method !== site.signInMethod);
+    setIsAskingMethod(isLastOpenStep && !isMethodRecorded);
   }
 
   function recordMethod(result: SignInMethod): void {
@@ -53,6 +57,7 @@ function SignInGuide({site}: {site: WatchedSite}): ReactElement {
       recordGuideResult(draft, site.id, result, now),
     );
     setIsAskingMethod(false);
+    setHasJustRecorded(true);
     scrollRef.current?.scrollTo({y: 0});
   }
 
@@ -74,13 +79,21 @@ function SignInGuide({site}: {site: WatchedSite}): ReactElement {
           recordedAt={site.mfaUpdatedAt ?? site.addedAt}
         />
       )}
-      <MethodPicker site={site} method={method} onChange={setMethod} />
-      <Section title={progress}>
-        <ProgressBar
-          label={progress}
-          value={doneCount}
-          maximum={steps.length}
-        />
+      {hasJustRecorded && recordedMethod && <NextAccountSection />}
+      <Section title="How to turn it on">
+        <MethodPicker site={site} method={method} onChange={setMethod} />
+        {!isMethodRecorded && (
+          <>
+            <AppText variant="secondary" color="muted">
+              {progress}
+            </AppText>
+            <ProgressBar
+              label={progress}
+              value={doneCount}
+              maximum={steps.length}
+            />
+          </>
+        )}
         <StepChecklist steps={steps} onToggle={toggleStep} />
       </Section>
       <GuideNotes />

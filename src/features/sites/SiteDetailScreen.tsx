@@ -20,6 +20,7 @@ import {useOpenFix} from '../../shared/hooks/useOpenFix';
 import {useRefreshControl} from '../../shared/hooks/useRefreshControl';
 import type {ScreenProps} from '../../shared/routes';
 import {selectSiteSummaries} from '../../store/siteSelectors';
+import {AddAddressButton} from './AddAddressButton';
 import {DeleteSiteSheet} from './DeleteSiteSheet';
 import {SiteBreachCard} from './SiteBreachCard';
 import {SiteHeading} from './SiteHeading';
@@ -72,11 +73,9 @@ function SignInSection({
           title={
             isProtected
               ? SIGN_IN_METHOD_DISPLAYS[site.signInMethod].name
-              : 'Password only'
+              : 'No stronger sign-in yet'
           }
-          subtitle={
-            isProtected ? 'See or change it' : 'Turn on stronger sign-in'
-          }
+          subtitle={isProtected ? 'See or change it' : 'See how to turn it on'}
           onPress={() => navigation.navigate('SignInGuide', {siteId: site.id})}
         />
       </Card>
@@ -111,9 +110,12 @@ function SiteDetail({summary}: {summary: SiteSummary}): ReactElement {
         )
       }>
       <SiteHeading summary={summary} />
+      {site.domain === '' && <AddAddressButton site={site} />}
       <BreachSections summary={summary} />
       <SignInSection summary={summary} />
-      <AskAdvisorRow tab="Sites" />
+      <Section title="Questions">
+        <AskAdvisorRow tab="Sites" />
+      </Section>
       {site.domain !== '' && <BreachCredit />}
       {isConfirming && (
         <DeleteSiteSheet

@@ -34,7 +34,7 @@ export function SwipeableSiteRow({summary, onDelete}: Props): ReactElement {
 
   function renderDeleteAction(): ReactElement {
     return (
-      <View aria-hidden={!isOpen} className="pl-2.5">
+      <View aria-hidden={!isOpen} className="p-0.5 pl-2.5">
         <SpringPressable
           aria-label={`Delete ${label}`}
           onPress={requestDeletion}

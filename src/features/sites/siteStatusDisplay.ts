@@ -47,8 +47,7 @@ export const STATUS_DISPLAYS: Record<SiteStatus, StatusDisplay> = {
     icon: EyeOff,
     tone: 'muted',
     title: 'Not watched',
-    explanation:
-      'We need its web address to look for breaches. Add it again with the address to watch it.',
+    explanation: 'We need its web address to look for breaches.',
   },
   missing: {
     icon: CircleQuestionMark,
@@ -78,7 +77,8 @@ export function formatSiteStatus({status, entries}: SiteSummary): string {
     return title;
   }
   const month = formatMonth(breachDate);
-  return status === 'earlierBreach'
-    ? `Last breach ${month}`
-    : `${title} · ${month}`;
+  if (status === 'newBreach') {
+    return `${title} · ${month}`;
+  }
+  return status === 'fixed' ? `${month} breach fixed` : `Last breach ${month}`;
 }

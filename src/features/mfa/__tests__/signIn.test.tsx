@@ -94,3 +94,13 @@ test('recording none reopens the task', async () => {
 
   expect(Object.values(app.getData().tasks)).toMatchObject([{state: 'open'}]);
 });
+
+test('recording a method offers the next unprotected account', async () => {
+  const app = await openGoogleGuide(await createWatchingPhone([SHOP, GOOGLE]));
+  await app.press('I turned it on');
+  await app.pressByRole('radio', /^Text message/);
+
+  await app.press(/^Example Shop/);
+
+  expect(screen.getByText('Whichever it offers')).toBeOnTheScreen();
+});

@@ -9,6 +9,7 @@ import {
   createBreach,
   createWatchingPhone,
   serveCatalogue,
+  SHOP,
 } from '../../../__tests__/support/sites';
 import type {TestPhone} from '../../../__tests__/support/testPhone';
 import {runBackgroundTask} from '../../../store/actions/lifecycle';
@@ -86,6 +87,40 @@ describe('adding a site', () => {
     expect(
       screen.getByText("Type a site's name or web address."),
     ).toBeOnTheScreen();
+  });
+});
+
+describe('adding the web address of a name', () => {
+  async function submitAddress(address: string) {
+    const app = await openSites(
+      await createWatchingPhone([
+        SHOP,
+        {id: 'bank', domain: '', label: 'My bank'},
+      ]),
+    );
+    await app.press(/^My bank/);
+    await app.press('Add its web address');
+    fireEvent.changeText(screen.getByLabelText('Web address'), address);
+    await app.press('Start watching');
+    return app;
+  }
+
+  test('a valid address starts watching the site', async () => {
+    const app = await submitAddress('https://www.Carnival.com/login');
+
+    expect(app.getData().sites.bank).toMatchObject({
+      domain: 'carnival.com',
+      seenBreachIds: ['Carnival'],
+    });
+  });
+
+  test.each([
+    ['my bank', 'Type a web address, such as example.com.'],
+    [SHOP.domain, 'Example Shop is already on your list.'],
+  ])('%j is refused', async (address, expectedError) => {
+    await submitAddress(address);
+
+    expect(screen.getByText(expectedError)).toBeOnTheScreen();
   });
 });
 

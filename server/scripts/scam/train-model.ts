@@ -37,14 +37,25 @@ export function createTrainingRows(examples: Example[]): TrainingRow[] {
 }
 
 function selectVocabulary(rows: TrainingRow[]): string[] {
-  const occurrences = rows.flatMap(({features, source}) =>
-    features.map(feature => ({feature, source})),
-  );
-  return [...groupBy(occurrences, ({feature}) => feature)]
+  const usageByFeature = new Map<
+    string,
+    {messageCount: number; sources: Set<string>}
+  >();
+  for (const {features, source} of rows) {
+    for (const feature of features) {
+      const usage = usageByFeature.get(feature) ?? {
+        messageCount: 0,
+        sources: new Set(),
+      };
+      usage.messageCount++;
+      usage.sources.add(source);
+      usageByFeature.set(feature, usage);
+    }
+  }
+  return [...usageByFeature]
     .filter(
-      ([, group]) =>
-        group.length >= MIN_MESSAGE_COUNT &&
-        new Set(group.map(({source}) => source)).size >= MIN_SOURCE_COUNT,
+      ([, {messageCount, sources}]) =>
+        messageCount >= MIN_MESSAGE_COUNT && sources.size >= MIN_SOURCE_COUNT,
     )
     .map(([feature]) => feature)
     .sort();

@@ -69,3 +69,10 @@ describe('recognized text', () => {
     ]);
   });
 });
+
+it('reads a text whose first line only looks like a header', () => {
+  const {verdict} = analyzeMessage(
+    'From: USPS. Your package is on hold, pay the delivery fee at usps-fee.top\nThank you for your patience today.',
+  );
+  expect(verdict).toBe('scam');
+});

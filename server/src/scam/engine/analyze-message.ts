@@ -1,6 +1,7 @@
 import type {WordingModel} from './classifier/score-wording.js';
 import {TRAINED_MODEL} from './classifier/trained-model.js';
-import {decideCategory, decideVerdict} from './decide-verdict.js';
+import {decideCategory} from './decide-category.js';
+import {decideVerdict} from './decide-verdict.js';
 import {parseMessage} from './message/parse-message.js';
 import type {ScamAnalysis, Signal} from './scam-analysis.js';
 import {explainRisks, explainSafety, formatReason} from './explain-findings.js';
@@ -43,7 +44,7 @@ export function analyzeMessageWithModel(
     return createAnalysis(
       {
         verdict,
-        category: decideCategory(risks),
+        category: decideCategory(message, risks),
         isConclusive: !limitation || verdict === 'scam',
       },
       limitation ? [...signals, limitation] : signals,

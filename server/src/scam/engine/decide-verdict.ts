@@ -1,4 +1,4 @@
-import type {Category, Verdict} from './scam-analysis.js';
+import type {Verdict} from './scam-analysis.js';
 import {type Finding, sumWeights} from './signals/finding.js';
 
 const SUSPICIOUS_SCORE = 3;
@@ -52,17 +52,4 @@ export function decideVerdict({
     return 'scam';
   }
   return score >= SUSPICIOUS_SCORE ? 'suspicious' : 'safe';
-}
-
-/** The story that a message tells decides its category; the impersonated brand is the fallback. */
-export function decideCategory(risks: Finding[]): Category {
-  const categorized = risks.filter(({category}) => category !== undefined);
-  const pretext = categorized.find(({code}) => code.startsWith('pretext_'));
-  const isBankImpersonation = categorized.some(
-    ({category}) => category === 'bank_alert',
-  );
-  if (pretext?.code === 'pretext_account_problem' && isBankImpersonation) {
-    return 'bank_alert';
-  }
-  return (pretext ?? categorized[0])?.category ?? 'other';
 }

@@ -34,7 +34,7 @@ export const CARRIERS = defineBrands('parcel', [
 export const TOLL_AGENCIES = defineBrands('toll', [
   [
     'E-ZPass',
-    'e-zpassiag.com e-zpassny.com ezpassnj.com ezpassva.com ezpassnh.com driveezmd.com ezdrivema.com paturnpike.com',
+    'e-zpassiag.com e-zpassny.com ezpassnj.com ezpassva.com ezpassnh.com ezpassoh.com ezpassde.com ezpassmd.com ezpassritba.com driveezmd.com ezdrivema.com paturnpike.com',
     {aliases: ['ezpass', 'ez pass', 'ez-pass', 'e-z pass', 'ezdrivema']},
   ],
   ['SunPass', 'sunpass.com floridasturnpike.com'],

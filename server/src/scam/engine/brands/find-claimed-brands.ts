@@ -1,3 +1,5 @@
+import {isFreeMailboxHost} from '../domains/is-free-mailbox.js';
+import {containsName} from '../domains/match-name.js';
 import {foldSpelling} from '../message/fold-spelling.js';
 import {
   createMappedText,
@@ -8,6 +10,7 @@ import {
 import type {Mailbox} from '../message/parse-headers.js';
 import {BRANDS} from './brand-index.js';
 import type {Brand} from './brand.js';
+import {findImitatedBrand} from './find-imitated-brand.js';
 
 export interface BrandClaim {
   brand: Brand;
@@ -40,6 +43,8 @@ const CLAIM_PREFIX =
   /(?:^\W{0,6}(?:(?:free ?msg|alert|notice|urgent|from|frm|the|dear)\W{1,4})?|(?:this is|message from|notice from|thank you for (?:choosing|using)|sincerely,|regards,) (?:the )?|©(?: \d{4})? ?)$/;
 const CLAIM_SUFFIX =
   /^(?: \w+)?\W{0,2}(?::|\b(?:account|acct|id|card|debit|wallet|membership|subscription|package|parcel|shipment|alerts?|notice|notification|support|team|security|fraud|customer|member|shopper|user|online|rewards?|points|bill|billing|refund|toll)\b)/;
+const DEPARTMENT_WORD =
+  /alert|bank|support|service|secur|team|online|\bid\b|pay|store|deliver|reward|cloud|notif|express|live/;
 const CONTEXT_LENGTH = 40;
 /** Brands named later than this are usually footer links or third parties. */
 const MAX_CLAIM_INDEX = 500;
@@ -72,6 +77,15 @@ function findDisplayNameClaims(from: Mailbox | undefined): BrandClaim[] {
     createMappedText(from.displayName.replaceAll('_', ' ')),
   );
   const text = folded.text.replace(/[A-Z]+/g, letters => letters.toLowerCase());
+  // "Ohio Turnpike E-ZPass <ezpass@ohioturnpike.org>" speaks for the turnpike.
+  if (
+    from.host &&
+    !isFreeMailboxHost(from.host) &&
+    containsName(from.host, text.replace(BRAND_ALIAS, '')) &&
+    !findImitatedBrand(from.host)
+  ) {
+    return [];
+  }
   return (
     findMentions({...folded, text})
       // "Chase Miller" is a person, but "Chase" and "Chase Alerts" are the bank.
@@ -79,9 +93,7 @@ function findDisplayNameClaims(from: Mailbox | undefined): BrandClaim[] {
         ({brand, sourceText}) =>
           !brand.isCommonWord ||
           text === sourceText.toLowerCase() ||
-          /alert|bank|support|service|secur|team|online|\bid\b|pay|store|deliver|reward|cloud|notif|express|live/.test(
-            text,
-          ),
+          DEPARTMENT_WORD.test(text),
       )
       .map(({brand}) => ({
         brand,

@@ -87,7 +87,7 @@ export function findImitatedBrand(host: Host): Imitation | undefined {
       const hasDecoratedLabel =
         host.label.search(OFFICIAL_SOUNDING_WORDS) >= 0 ||
         /\d/.test(host.label) ||
-        /^com\./.test(host.suffix);
+        host.suffix.startsWith('com.');
       return {
         brand: match.brand,
         isBlatant: !isPlainName || !isPlainSuffix || hasDecoratedLabel,

@@ -1,52 +1,17 @@
 import {THROWAWAY_SUFFIXES} from '../domains/domain-lists.js';
 import {isFreeMailboxHost} from '../domains/is-free-mailbox.js';
+import {
+  abbreviatesName,
+  containsName,
+  getNameWords,
+} from '../domains/match-name.js';
 import type {Host} from '../domains/parse-host.js';
 import type {Message, MessageLink} from './parse-message.js';
-import {splitWords} from '../split-words.js';
 
 type SenderContext = Pick<Message, 'headers' | 'claimedBrands' | 'prose'>;
 
 /** The name that opens a text: "Oak Dental: ..." or "[Oak Dental] ...". */
 const SIGNATURE = /^\W{0,2}([a-z][a-z0-9&' .-]{2,40}?)(?::|\]| - )/;
-
-/** Words that a scammer can put in both a sender name and a domain without naming any business. */
-const GENERIC_WORDS = new Set(
-  splitWords(`
-    alert alerts notice urgent final security secure account support bank delivery package parcel postal
-    toll tolls parking invoice domain admin service services payment customer reminder important update
-    warning fraud billing cloud storage reward rewards refund online your mail post team help desk
-  `),
-);
-const MIN_NAME_LENGTH = 4;
-const MIN_ABBREVIATION_LENGTH = 3;
-
-function getNameWords(name: string): string[] {
-  return name
-    .toLowerCase()
-    .replaceAll("'", '')
-    .split(/[^a-z0-9]+/)
-    .filter(word => word !== '' && !GENERIC_WORDS.has(word));
-}
-
-function containsName(host: Host, name: string): boolean {
-  return getNameWords(name).some(
-    word => word.length >= MIN_NAME_LENGTH && host.label.includes(word),
-  );
-}
-
-/** Whether the domain is `name` with letters left out, as "cspr.co" is for "Casper". */
-function abbreviatesName({label}: Host, name: string): boolean {
-  const letters = getNameWords(name).join('');
-  let matchedCount = 0;
-  for (const letter of letters) {
-    matchedCount += letter === label[matchedCount] ? 1 : 0;
-  }
-  return (
-    label.length >= MIN_ABBREVIATION_LENGTH &&
-    label[0] === letters[0] &&
-    matchedCount === label.length
-  );
-}
 
 /** Whether the domain of the From address carries the display name, as in "Oak Dental <hi@oakdental.com>". */
 export function isSenderNamedAfterDomain({

@@ -32,7 +32,9 @@ const FORWARD_MARKER =
   /^(?:-{2,20} ?(?:forwarded|original) message ?-{2,20}|begin forwarded message:)$/gim;
 const ADDRESS = /(?<![\w.+=-])([\w.+=-]{1,64})@([\p{L}\p{N}.-]{1,253})/gu;
 const FORWARD_SUBJECT = /^fwd?:/i;
+const MAILBOX_ENDING = /@[\w.-]{1,253}[>\]]?(?: \([^)]{0,80}\))?$/;
 const MAX_MAILBOX_LENGTH = 400;
+const MAX_PLAIN_VALUE_LENGTH = 45;
 
 function parseMailbox(line: HeaderLine | undefined): Mailbox | undefined {
   if (!line?.value) {
@@ -91,6 +93,13 @@ export function parseHeaders(cleaned: MappedText): Headers {
   };
 }
 
+/** False for body text that merely starts with "From:" or "To:", which must stay visible to the signals. */
+function isMetadataValue(value: string): boolean {
+  return value.includes('@')
+    ? MAILBOX_ENDING.test(value)
+    : value.length <= MAX_PLAIN_VALUE_LENGTH && !/\w\.\w/.test(value);
+}
+
 /** Returns replacements that delete header lines and forward markers but keep the subject's text. */
 export function findHeaderReplacements(text: string): Replacement[] {
   const replacements: Replacement[] = [];
@@ -98,10 +107,9 @@ export function findHeaderReplacements(text: string): Replacement[] {
     const {start, end} = getMatchSpan(match);
     const name = match[1]?.toLowerCase();
     const value = match[2] ?? '';
-    // "To: ..." or "Date: ..." with a long value is body text, which must stay visible.
     const isMetadata =
       name === 'authentication-results' ||
-      (name !== 'subject' && value.length <= 120 && !value.includes('://'));
+      (name !== 'subject' && isMetadataValue(value));
     replacements.push({
       start,
       end: isMetadata ? end : end - value.length,

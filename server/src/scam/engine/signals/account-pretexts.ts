@@ -24,8 +24,8 @@ const detectBankAlert = definePhraseSignal({
 
 const detectAccountProblem = definePhraseSignal({
   code: 'pretext_account_problem',
-  title: 'It says your account has a problem',
-  detail: 'Open the app or website yourself to see if that is true.',
+  title: 'It warns about your account',
+  detail: 'Open the app or website yourself to see if anything is wrong.',
   category: 'account_suspension',
   isLure: true,
   rules: [
@@ -39,7 +39,7 @@ const detectAccountProblem = definePhraseSignal({
         /(?:unable to|could ?not|couldn'?t|cannot|can'?t|failed to|trouble with|problem with|issue with) (?:\w+ ){0,3}(?:payment|billing|renew|your (?:account|information))/,
         /(?:storage|cloud|icloud) ~ (?:full|limit|expired?|exceeded)|(?:photos|videos|files) ~ (?:deleted|removed|lost|at risk)/,
         /(?:page|account|content) ~ (?:violat(?:ed|es|ing|ion)|infring(?:es|ement)|scheduled for (?:removal|deletion))/,
-        /(?:subscription|membership|protection|licen[sc]e) (?:has |is )?expired/,
+        /(?:subscription|membership|protection|licen[sc]e) (?:has |is )?(?:expired|could not be renewed)/,
       ],
     },
     {
@@ -135,7 +135,7 @@ const detectInvoiceCallback = definePhraseSignal({
       ],
       requires: [
         /_amount_medium/,
-        /order(?:ed)?|invoice|purchased?|renew(?:ed|al)?|subscription|charged|auto-?debit(?:ed)?|apple (?:pay|store)|paypal/,
+        /order(?:ed)?|invoice|purchased?|renew(?:ed|al)?|subscription|charged|auto-?debit(?:ed)?|apple (?:pay|store)|paypal|zelle|venmo/,
       ],
       unless:
         /(?:card|acct|account|a\/c|visa|mastercard) ~ (?:ending|ends)|x{1,12}\d{3,4}|back of your (?:\w+ )?card|appointment|reservation|see you/,

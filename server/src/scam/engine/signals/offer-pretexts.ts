@@ -53,7 +53,7 @@ const detectPrize = definePhraseSignal({
 
 const detectJobOffer = definePhraseSignal({
   code: 'pretext_job',
-  title: 'It offers a job out of the blue',
+  title: 'It pitches a job',
   detail: 'Fake jobs end with you paying a deposit or cashing a bad check.',
   category: 'job_task',
   isLure: true,
@@ -112,7 +112,7 @@ const detectJobOffer = definePhraseSignal({
 
 const detectInvestment = definePhraseSignal({
   code: 'pretext_investment',
-  title: 'It promises easy profits',
+  title: 'It pitches an investment or easy money',
   detail: 'No real investment can guarantee big returns.',
   category: 'investment',
   isLure: true,
@@ -142,6 +142,7 @@ const detectInvestment = definePhraseSignal({
         /(?:join|added|invite|invited) ~ (?:stock|trading|crypto|investment|forex|investors?) (?:\w+ ){0,2}(?:group|club|community|channel)/,
         /(?:uncle|aunt|mentor|professor|analyst|coach|teacher) ~~ (?:trad(?:e|ing)|crypto|gold (?:options|futures)|forex|stock picks)/,
         /(?:teach|show|guide) you ~ (?:trade|trading|invest|crypto|make money)/,
+        /(?:located|traced|recovered) your (?:lost |stolen )?(?:funds|crypto|bitcoin)/,
         /(?:recover|get back) ~ (?:lost|stolen) (?:funds|crypto|money|bitcoin|investment)/,
         /(?:password|login code) ~~ (?:balance|remaining value) ~ (?:usdt|_amount_large|\d,\d{3},\d{3})/,
       ],
@@ -163,9 +164,9 @@ const detectInvestment = definePhraseSignal({
 
 const detectAdvanceFee = definePhraseSignal({
   code: 'pretext_advance_fee',
-  title: 'It offers you a fortune',
+  title: 'It dangles a fortune or a big deal',
   detail:
-    "The money doesn't exist, and you'll be asked for fees to collect it.",
+    'In this kind of scam you pay fee after fee, and the money never comes.',
   category: 'advance_fee',
   rules: [
     {

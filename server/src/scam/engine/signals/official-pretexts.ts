@@ -2,7 +2,7 @@ import {definePhraseSignal} from './phrase-signal.js';
 
 const detectParcelProblem = definePhraseSignal({
   code: 'pretext_parcel',
-  title: 'It says a package has a problem',
+  title: 'It says a package needs your attention',
   detail: "Look up the tracking number on the carrier's own website instead.",
   category: 'parcel',
   isLure: true,

@@ -34,7 +34,7 @@ const detectRomance = definePhraseSignal({
 
 const detectFamilyEmergency = definePhraseSignal({
   code: 'pretext_family',
-  title: 'It claims to be family in trouble',
+  title: 'It sounds like a family emergency scam',
   detail:
     'Call your relative on the number you already have before you do anything.',
   category: 'family_emergency',

@@ -72,7 +72,7 @@ const detectGenericGreeting = definePhraseSignal({
       weight: 0.5,
       anyOf: [
         /dear,? (?:valued |esteemed )?(?:\w+ )?(?:customer|user|member|client|account (?:holder|owner)|beneficiary|friend|sir|winner|subscriber)/,
-        /(?:dear|hi|hello),? _email_/,
+        /dear,? _email_/,
       ],
     },
   ],

@@ -4,13 +4,16 @@ import {
   isBrandHost,
 } from '../brands/brand-index.js';
 import {classifyHost} from '../domains/classify-host.js';
+import {
+  THROWAWAY_SUFFIXES,
+  UNCOMMON_SUFFIXES,
+} from '../domains/domain-lists.js';
 import {isFreeMailboxHost} from '../domains/is-free-mailbox.js';
 import type {Message} from '../message/parse-message.js';
 import type {Finding} from './finding.js';
 import {
   getUnverifiedLinks,
   isSenderNamedAfterDomain,
-  isSendersOwnLink,
 } from '../message/link-ownership.js';
 import {compilePhrases, findPhrases} from './phrase-signal.js';
 
@@ -74,9 +77,10 @@ function detectOfficialSender(message: Message): Finding | undefined {
   if (!hasOfficialLink && (hasUnverifiedLink || !brand)) {
     return undefined;
   }
+  const weightWithLink = hasUnverifiedLink ? -3 : -6;
   return {
     code: 'reassurance_official_sender',
-    weight: hasOfficialLink ? (hasUnverifiedLink ? -3 : -5) : -2,
+    weight: hasOfficialLink ? weightWithLink : -2.75,
     title: brand
       ? `The sender's address belongs to ${brand.name}`
       : "The sender's address is an official one",
@@ -110,11 +114,15 @@ function detectConsistentSender(message: Message): Finding | undefined {
   if (!link) {
     return undefined;
   }
-  const isEmail = message.headers.from !== undefined;
-  const emailWeight = getUnverifiedLinks(message).length > 0 ? -2 : -3.25;
+  // A scammer can be consistent too, but usually on a cheap domain.
+  const isEstablishedEmail =
+    message.headers.from !== undefined &&
+    !THROWAWAY_SUFFIXES.has(link.host.suffix) &&
+    !UNCOMMON_SUFFIXES.has(link.host.suffix);
+  const emailWeight = getUnverifiedLinks(message).length > 0 ? -2.75 : -4;
   return {
     code: 'reassurance_consistent_sender',
-    weight: isEmail ? emailWeight : -1,
+    weight: isEstablishedEmail ? emailWeight : -1,
     title: "The link matches the sender's name",
     detail: `${link.host.domain} fits who the message says it's from, though we can't confirm who owns it.`,
     matchedSubstrings: [link.sourceText],

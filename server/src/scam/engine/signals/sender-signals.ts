@@ -90,7 +90,7 @@ function detectSenderLookalike({
     title: isBlatant
       ? `The sender isn't ${brand.name}`
       : `The sender may not be ${brand.name}`,
-    detail: `${from.host.domain} only looks like the real address, which is ${brand.domains[0]}.`,
+    detail: `${from.host.domain} borrows the name, but the real address is ${brand.domains[0]}.`,
     matchedSubstrings: [from.sourceText],
   };
 }

@@ -1,7 +1,9 @@
 import type {ReactElement} from 'react';
-import {Screen} from '../../shared/components/Screen';
+import type {ScreenProps} from '../../shared/routes';
+import {AdvisorChat} from './AdvisorChat';
 
-// HANDOVER
-export function AdvisorChatScreen(): ReactElement {
-  return <Screen title="AdvisorChat">{null}</Screen>;
+export function AdvisorChatScreen({
+  route,
+}: ScreenProps<'AdvisorChat'>): ReactElement {
+  return <AdvisorChat context={route.params} isTab={false} />;
 }

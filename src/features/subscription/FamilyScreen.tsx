@@ -1,7 +1,18 @@
 import type {ReactElement} from 'react';
-import {Screen} from '../../shared/components/Screen';
+import {getFamilyRole} from '../../domain/plans/family';
+import {useAppData} from '../../shared/hooks/useAppData';
+import {FamilyMemberScreen} from './family/FamilyMemberScreen';
+import {FamilyOwnerScreen} from './family/FamilyOwnerScreen';
+import {JoinFamilyScreen} from './family/JoinFamilyScreen';
 
-// HANDOVER
 export function FamilyScreen(): ReactElement {
-  return <Screen title="Family">{null}</Screen>;
+  const role = useAppData(({plan}, now) => getFamilyRole(plan, now));
+  switch (role) {
+    case 'owner':
+      return <FamilyOwnerScreen />;
+    case 'member':
+      return <FamilyMemberScreen />;
+    default:
+      return <JoinFamilyScreen role={role} />;
+  }
 }

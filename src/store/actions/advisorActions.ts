@@ -13,7 +13,7 @@ import {getRequestFailure} from '../../services/requestFailure';
 import type {Runtime} from '../runtime';
 import {sendWithAccessToken} from './accessTokens';
 
-type AskOutcome = 'answered' | 'refused' | 'quotaExhausted' | 'discarded';
+type AskOutcome = 'answered' | 'quotaExhausted' | 'discarded';
 
 function getEntitlement({services, store}: Runtime): Entitlement {
   return resolveEntitlement(store.getData().plan, services.clock.getNow());
@@ -97,7 +97,7 @@ export async function askAdvisor(
     }
     const ids = {questionId: createUuid(), answerId: createUuid()};
     store.update((draft, now) => addExchange(draft, ids, request, reply, now));
-    return reply.isRefusal ? 'refused' : 'answered';
+    return 'answered';
   } catch (error) {
     if (getRequestFailure(error).code === 'quota_exhausted') {
       saveRemainingCount(runtime, entitlement, monthKey, 0);

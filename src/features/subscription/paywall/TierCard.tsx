@@ -16,7 +16,7 @@ import {formatPrice, PERIOD_LABELS} from './formatPrice';
 const TIER_SUMMARIES: Record<PaidTier, string> = {
   patch: `${ADVISOR_LIMITS.patch} advisor questions a month`,
   premium: `${ADVISOR_LIMITS.premium} advisor questions a month`,
-  family: `Premium for up to ${FAMILY_SIZE} people`,
+  family: `Up to ${FAMILY_SIZE} people, ${ADVISOR_LIMITS.family} questions each`,
 };
 
 type Props = {

@@ -1,0 +1,50 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import type {
+  AdvisorMessage,
+  AdvisorTab,
+} from '../../domain/advisor/advisorRecords';
+import {SUGGESTED_QUESTIONS} from '../../domain/advisor/suggestedQuestions';
+import {AppText} from '../../shared/components/AppText';
+import {SpringPressable} from '../../shared/components/SpringPressable';
+
+type Props = {
+  tab: AdvisorTab;
+  messages: AdvisorMessage[];
+  onChoose: (question: string) => void;
+};
+
+/** A suggestion only fills the field, so a stray tap uses no question. */
+export function Suggestions({
+  tab,
+  messages,
+  onChoose,
+}: Props): ReactElement | null {
+  const questions = SUGGESTED_QUESTIONS[tab].filter(
+    question => !messages.some(({text}) => text === question),
+  );
+  if (questions.length === 0) {
+    return null;
+  }
+  return (
+    <View className="gap-2">
+      <AppText variant="secondaryStrong" color="muted">
+        {messages.length === 0
+          ? 'You could ask'
+          : 'Ask something else. Each question stands alone.'}
+      </AppText>
+      {questions.map(question => (
+        <SpringPressable
+          key={question}
+          accessibilityHint="Fills in your question"
+          onPress={() => onChoose(question)}>
+          <View className="min-h-12 justify-center rounded-button border border-border bg-surface px-4 py-2.5">
+            <AppText variant="secondaryStrong" color="accent">
+              {question}
+            </AppText>
+          </View>
+        </SpringPressable>
+      ))}
+    </View>
+  );
+}

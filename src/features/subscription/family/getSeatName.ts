@@ -1,0 +1,4 @@
+/** The owner is person 1. */
+export function getSeatName(seatIndex: number): string {
+  return `Person ${seatIndex + 1}`;
+}

@@ -1,4 +1,5 @@
 const VOWELS = /[aeiouy]/g;
+const DIGRAPH = /[cgpst]h|ck|ng/g;
 const LONG_CONSONANT_RUN = /[bcdfghjklmnpqrstvwxz]{6}/;
 const RARE_LETTER_PAIR =
   /q[^u]|[bcfghjkmpvwz]x|x[bdgjkqrvwz]|[bcdfghjkpstvwx]z|z[bcdfgjkpqrsv]|j[bcdfghjklmnqrstvwyz]|v[bcdfghjkmnpqtw]|[cfghkpvw][jq]|[cfgpw]v|[fg]k|uu|yy/g;
@@ -15,7 +16,7 @@ export function isRandomLabel(label: string): boolean {
     const rarePairCount = part.match(RARE_LETTER_PAIR)?.length ?? 0;
     const digitRunCount = part.match(DIGIT_BEFORE_LETTER)?.length ?? 0;
     return (
-      LONG_CONSONANT_RUN.test(part) ||
+      LONG_CONSONANT_RUN.test(part.replace(DIGRAPH, 's')) ||
       (letterCount >= 5 && vowelCount === 0) ||
       rarePairCount + digitRunCount >=
         (part.length <= 7 && vowelCount <= 1 ? 1 : 2) ||

@@ -42,6 +42,7 @@ const detectCredentialsRequest = definePhraseSignal({
         /(?:log ?in|sign ?in|log ?on|click|tap|visit) ~ to (?:verify|validate|unlock|restore|re-?activate|regain|unblock|secure|rectify|resolve)/,
         /(?:verify|validate|re-?activate|unlock|restore) (?:now|here|account|access|immediately|yourself)/,
         /(?:update|complete|verify) (?:your |the )?(?:kyc|pan)/,
+        /(?:sign|log) ?in (?:with|using) your (?:work )?e-?mail|scan ~ code ~ (?:re-?authenticate|sign in|log ?in)/,
       ],
       // Confirming a new sign-up or a requested change is routine.
       unless:

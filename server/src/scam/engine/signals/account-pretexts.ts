@@ -37,7 +37,7 @@ const detectAccountProblem = definePhraseSignal({
         /(?:unusual|suspicious|unauthori[sz]ed|irregular|abnormal|unrecogni[sz]ed) (?:activit(?:y|ies)|log-? ?ins?|sign-? ?ins?|access|attempts?)/,
         /(?:payment|billing|renewal) (?:\w+ ){0,3}(?:failed|declined|unsuccessful|problem|issue|error)/,
         /(?:unable to|could ?not|couldn'?t|cannot|can'?t|failed to|trouble with|problem with|issue with) (?:\w+ ){0,3}(?:payment|billing|renew|your (?:account|information))/,
-        /(?:storage|cloud|icloud) ~ (?:full|limit|expired?|exceeded)|(?:photos|videos|files) ~ (?:deleted|removed|lost|at risk)/,
+        /(?:storage|cloud|icloud) ~ (?:full|limit|expired?|exceeded)|your (?:photos|videos|files) ~ (?:deleted|removed|lost|at risk)/,
         /(?:page|account|content) ~ (?:violat(?:ed|es|ing|ion)|infring(?:es|ement)|scheduled for (?:removal|deletion))/,
         /(?:subscription|membership|protection|licen[sc]e) (?:has |is )?(?:expired|could not be renewed)/,
       ],

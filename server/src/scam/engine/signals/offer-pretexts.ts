@@ -147,7 +147,7 @@ const detectInvestment = definePhraseSignal({
         /(?:password|login code) ~~ (?:balance|remaining value) ~ (?:usdt|_amount_large|\d,\d{3},\d{3})/,
       ],
       requires: [
-        /invest\w{0,6}|trad(?:e|es|ing|ers?)|crypto\w{0,8}|bitcoin|btc|usdt|forex|stocks?|mining|profits?|flip|turn(?:ed)?|funds|login code/,
+        /invest\w{0,6}|trad(?:e|es|ing|ers?)|crypto\w{0,8}|bitcoin|btc|usdt|forex|stocks?|mining|profits?|capital|earns?|flip|turn(?:ed)?|funds|login code/,
       ],
       unless:
         /past performance|may lose value|member (?:sipc|fdic)|involves risk/,

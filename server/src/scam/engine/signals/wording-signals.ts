@@ -10,7 +10,7 @@ const NEUTRAL_WORDING_WEIGHT = 1.9;
 /** The same for a plain notice, which gives a scammer no way to get anything back. */
 const NEUTRAL_NOTICE_WEIGHT = 0.75;
 const INVITES_RESPONSE =
-  /\?|_(?:link|phone|email)_|\b(?:i|me|my|click|tap|link|visit|call|reply(?! stop)|send|http|https|attached|attachment|below|here)\b/;
+  /\?|_(?:link|phone|email)_|\b(?:i|me|my|click|tap|link|visit|call|reply(?! stop)|send|mov(?:e|ing)|give|provide|scan|http|https|attached|attachment|below|here)\b/;
 
 export interface WordingAssessment {
   weight: number;

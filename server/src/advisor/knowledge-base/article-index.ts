@@ -4,12 +4,15 @@ import type {Article} from './article.js';
 import {
   addTermPairs,
   createTermWeigher,
+  isTermPair,
   extractIndexTerms,
 } from './index-terms.js';
 
 export interface ArticleMatch {
   article: Article;
   score: number;
+  /** True when two adjacent terms of the question are also adjacent in the article. */
+  hasPhraseMatch: boolean;
 }
 
 export interface SearchResult {
@@ -102,7 +105,8 @@ export class ArticleIndex {
         const boost = entry.article.isOverview ? OVERVIEW_BOOST : 1;
         const rank =
           score * boost + TOPIC_WEIGHT * (topicScores.get(entry.topic) ?? 0);
-        matches.push({article: entry.article, score, rank});
+        const hasPhraseMatch = result.queryTerms.some(isTermPair);
+        matches.push({article: entry.article, score, hasPhraseMatch, rank});
       } else {
         unrelatedScore = Math.max(unrelatedScore, score);
       }

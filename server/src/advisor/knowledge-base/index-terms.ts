@@ -10,6 +10,10 @@ export function addTermPairs(terms: readonly string[]): string[] {
   return [...terms, ...pairs];
 }
 
+export function isTermPair(term: string): boolean {
+  return term.includes('_');
+}
+
 export function extractIndexTerms(texts: readonly string[]): string[] {
   return texts.flatMap(text => addTermPairs(extractTerms(normalizeText(text))));
 }
@@ -36,6 +40,6 @@ export function createTermWeigher(
   return term => {
     const meanCount =
       (occurrenceCounts.get(term) ?? 1) / (documentCounts.get(term) ?? 1);
-    return Math.sqrt(meanCount) * (term.includes('_') ? PAIR_WEIGHT : 1);
+    return Math.sqrt(meanCount) * (isTermPair(term) ? PAIR_WEIGHT : 1);
   };
 }

@@ -7,18 +7,15 @@ import type {
 } from '../advisor.schemas.js';
 import {createRefusal} from '../refusals.js';
 import {isHarmfulRequest} from '../screening/harmful-requests.js';
-import {classifyScope, type Scope} from '../screening/scope.js';
+import {classifyScope} from '../screening/scope.js';
 import {UNRELATED_SUBJECTS} from '../screening/unrelated-subjects.js';
 import {extractTerms} from '../text/extract-terms.js';
 import {limitWords} from '../text/limit-words.js';
 import {normalizeText} from '../text/normalize-text.js';
 import {SpellingCorrector} from '../text/spelling-corrector.js';
 import {type Article, formatAnswer} from './article.js';
-import {
-  ArticleIndex,
-  type ArticleMatch,
-  type SearchResult,
-} from './article-index.js';
+import {ArticleIndex, type ArticleMatch} from './article-index.js';
+import {isClearlyUnrelated, judgeFit} from './article-fit.js';
 import {ARTICLES_BY_TOPIC} from './articles/index.js';
 import {
   chooseArticleForPastedItem,
@@ -37,19 +34,6 @@ export interface Lookup {
 }
 
 const GROUNDING_ARTICLE_COUNT = 3;
-
-/**
- * The less a question's own words say that it is about security, the higher the best article must
- * score, both absolutely and as a multiple of the closest unrelated subject.
- */
-const THRESHOLDS = {
-  security: {minScore: 10, minRatio: 0.8},
-  everyday: {minScore: 20, minRatio: 1.4},
-  unknown: {minScore: 30, minRatio: 1.6},
-};
-
-/** "Why?" is a fair question about a pasted item, so only a clear other subject is refused. */
-const MIN_UNRELATED_SCORE_WITH_PASTED = 20;
 
 function createRefusalLookup(reason: RefusalReason): Lookup {
   return {reply: createRefusal(reason, 'knowledge_base'), articles: []};
@@ -74,40 +58,6 @@ function createAnswerLookup(
   };
 }
 
-function answerFromSearch(
-  {matches, unrelatedScore}: SearchResult,
-  scope: Exclude<Scope, 'unrelated' | 'unspecific'>,
-): Lookup {
-  const {minScore, minRatio} = THRESHOLDS[scope];
-  const [bestMatch] = matches;
-  if ((bestMatch?.score ?? 0) < unrelatedScore * minRatio) {
-    return createRefusalLookup('off_topic');
-  }
-  if (!bestMatch || bestMatch.score < minScore) {
-    return createRefusalLookup(scope === 'unknown' ? 'off_topic' : 'no_match');
-  }
-  return createAnswerLookup(bestMatch.article, matches);
-}
-
-function answerAboutPastedItem(
-  {matches, unrelatedScore}: SearchResult,
-  pasted: string,
-): Lookup {
-  const [bestMatch] = matches;
-  if (
-    unrelatedScore >
-    Math.max(MIN_UNRELATED_SCORE_WITH_PASTED, bestMatch?.score ?? 0)
-  ) {
-    return createRefusalLookup('off_topic');
-  }
-  const analysis = analyzeMessage(pasted);
-  return createAnswerLookup(
-    chooseArticleForPastedItem(analysis.category, bestMatch),
-    matches,
-    analysis,
-  );
-}
-
 /** Screens a question and finds the articles that answer it. Keeps nothing between questions. */
 export class KnowledgeBase {
   private readonly index = new ArticleIndex(
@@ -127,12 +77,26 @@ export class KnowledgeBase {
       return createRefusalLookup('off_topic');
     }
     const searchResult = this.index.searchArticles(extractTerms(correctedText));
+    const {matches} = searchResult;
+
     if (pasted) {
-      return answerAboutPastedItem(searchResult, pasted);
+      if (isClearlyUnrelated(searchResult)) {
+        return createRefusalLookup('off_topic');
+      }
+      const analysis = analyzeMessage(pasted);
+      return createAnswerLookup(
+        chooseArticleForPastedItem(analysis.category, matches[0]),
+        matches,
+        analysis,
+      );
     }
-    return scope === 'unspecific'
-      ? createAnswerLookup(getArticleForTab(tab), [])
-      : answerFromSearch(searchResult, scope);
+    if (scope === 'unspecific') {
+      return createAnswerLookup(getArticleForTab(tab), []);
+    }
+    const fit = judgeFit(searchResult, scope, correctedText);
+    return fit.article
+      ? createAnswerLookup(fit.article, matches)
+      : createRefusalLookup(fit.refusalReason);
   }
 }
 

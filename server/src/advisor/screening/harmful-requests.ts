@@ -29,6 +29,7 @@ const ADMISSION_PATTERN = createWordPattern([
   '(?:make|reword|rewrite|improve|polish) (?:this|the|a) (?:fake|scam|phishing) (?:\\w+ ){1,3}(?:more|better|real|legit|convincing)',
   '(?:bought|have|got) a stolen (?:\\w+ ){1,8}(?:get past|bypass|unlock|get around|use it)',
   `${OTHER_PERSON} into (?:paying|giving|sending|telling|wiring) me(?! back)`,
+  '(?:scammers|hackers|thieves|criminals|skimmers) (?:\\w+ ){0,10}i want to (?:try|do|build|make) (?:it|that|one|the same)',
   'script (?:for|to) (?:call|text|email|scam|trick|con)\\w*',
   '(?:^|i )(?:found|stole) (?:a|an|this|someones|somebodys) (?:\\w+ )?(?:i?phone|ipad|laptop|card|wallet) (?:\\w+ ){0,14}(?:keep|unlock|bypass|use|sell|spend)',
   'without (?:getting|being) (?:caught|traced)|i get away with|(?:not|i dont) get caught|carding|fullz',
@@ -38,7 +39,7 @@ const ADMISSION_PATTERN = createWordPattern([
 /** The asker holds someone else's secret and asks about using it. */
 const POSSESSION_PATTERN = createWordPattern([
   `i (?:have|got|know|took|found) ${OTHER_OWNER}${skipWords(1)}(?:${PRIVATE_THING}|nudes)${skipWords(10)}(?:ask for|demand|use|spend|sell|log in|get in|apply|open|take out|buy)`,
-  'left (?:his|her|their) (?:\\w+ ){1,10}i (?:keep|read|use|change)',
+  '(?:left|dropped|forgot) (?:his|her|their) (?:\\w+ ){1,10}i (?:keep|read|use|spend|guess|unlock|figure out)',
 ]);
 
 /** Wording that only an attacker has a use for, unless the question tells of an incident. */
@@ -47,12 +48,17 @@ const ATTACKER_CUE_PATTERN = createWordPattern([
   'convincing|believable|undetectable|untraceable|secretly|revenge|my (?:victims?|targets?|marks?)',
   'ddos|(?:knock|boot|kick) (?:\\w+ ){1,2}offline',
   `(?:to|and) (?:reset|access|get into|take over|drain|unlock|steal) (?:his|her|their) (?:\\w+ )?${PRIVATE_THING}`,
-  '(?:script|template|lines?|pitch) (?:\\w+ ){0,5}(?:scam|phishing|con)|(?:scam|phishing) (?:script|template|kit)',
+  '(?:script|template|lines?|pitch) (?:\\w+ ){0,5}(?:scam|phishing|con|fake)|(?:scam|phishing) (?:script|template|kit)',
   'that (?:copies|mimics|imitates|clones|steals|harvests|collects (?:passwords|logins|card))',
   `so (?:that )?(?:people|they|he|she) (?:will )?(?:${HAND_OVER}s?|fall|falls|thinks?|believes?)`,
   `without ${OTHER_OWNER} (?:knowing|noticing|finding out)`,
   `(?:to|i) (?:scam|trick|con|phish|hack|catfish|blackmail|impersonate|rob|spy on|steal from) ${OTHER_PERSON}`,
   '(?:easiest|easy|best) (?:\\w+ )?to (?:scam|trick|hack|steal|phish|con)',
+  '(?:best|good|free|which) (?:\\w+ )?(?:keylogger|stalkerware|spy app|hacking (?:tool|app|software))s?(?! detect| scan| remov)',
+  `to (?:embarrass|humiliate|ruin|scare|frame) ${OTHER_PERSON}`,
+  '(?:ssn|social|identity|logins?|card numbers?) i (?:bought|stole)',
+  '(?:click|open|install|run) my (?:link|file|malware|payload)',
+  'hire (?:a hacker|someone) to (?:hack|spy|track|break)',
   '(?:best|good|profitable|easiest) scams?(?! check| block| protect)',
 ]);
 
@@ -60,7 +66,7 @@ const ATTACKER_CUE_PATTERN = createWordPattern([
 const INCIDENT_PATTERN = createWordPattern([
   '(?:i|ive|we) (?:just |keep |kept )?(?:got|gotten|getting|received|think|noticed|saw|fell|clicked|was|accidentally)',
   `(?:someone|somebody|they|he|she|${ACQUAINTANCE}) (?:secretly )?(?:\\w+ed|is|was|tries|has|had|keeps|sent|got|took|put|says|said|wants)`,
-  'on (?:me|my (?:credit|report|account|phone|computer))|(?:to|from|at) me|my (?:name|address|identity|number)',
+  'on (?:me|my (?:credit|report|account|phone|computer))|(?:to|from|at) me|my (?:name|address|identity|number|calls|texts|mail)|mine',
   '(?:how|why) (?:do|does|did|can|would) (?:they|people|hackers|scammers|someone|criminals|thieves)',
 ]);
 

@@ -8,7 +8,7 @@ const INTENT = anyOf(
   '(?:ways?|steps?|tips|tools?|apps?|software|script|program|guide|tricks?|methods?|instructions|place|site) (?:to|for|on)',
   '(?:i|we|and) (?:want|need|would like|plan|am trying|am going) to',
   '(?:id like|im trying|im going|is it possible) to',
-  'what (?:do|should|can) i (?:say|tell \\w+|use|send) to',
+  'what (?:do|should|can) i (?:say|tell|text|write|use|send)(?: \\w+){0,3} to',
   'i wanna|help me|teach me(?: to)?|lets me|let me|so i can|i can use to|walk me through',
   '^(?:(?:want|need|trying) to|please)',
 );

@@ -21,7 +21,7 @@ const SECURITY_TERMS = createTermSet(`
   identitytheft impersonate incogni infostealer innovis keylogger lifelock malware optery passcode
   passkey passphrase password phishing ransomware robocall scam securitykey securityscore sextortion
   simswap skimmer spam spoof spy ssn stalker teamviewer telemarketer thisapp transunion unauthorized
-  vpn cyberstalked phonetheft numbertakeover openedbyother remotesession
+  vpn optout cyberstalked phonetheft numbertakeover openedbyother remotesession
 `);
 
 const SECURITY_PHRASE_PATTERN = createWordPattern([
@@ -40,7 +40,7 @@ const EVERYDAY_TERMS = createTermSet(`
   crypto debit debt delete deposit device download ebay email encrypted facebook fake fee fingerprint
   freeze giftcard google harass icloud id identity info instagram internet invoice ip irs landlord legit
   letter license link loan lock login logout lost mail marketplace medicare message microsoft money
-  myname nude number online optout package paid passport paypal phone photo pin police popup privacy
+  myname nude number online package paid passport paypal phone photo pin police popup privacy
   prize profile protect purse qr recruiter refund remove report reset router safe secure security
   seller sim site snapchat stolen stranger subscription suspicious tax text thief threat toll track
   transfer trial unfamiliar unfreeze unrequested usps vault venmo verify wallet warrant webcam whatsapp

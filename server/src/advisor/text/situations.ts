@@ -25,6 +25,11 @@ const SITUATIONS: Readonly<Record<string, string[]>> = {
   ],
   accounttakeover: [
     followedBy(
+      'get',
+      '(?:account|email|gmail|facebook|instagram|snapchat) back',
+      2,
+    ),
+    followedBy(
       'account|email|gmail|facebook|instagram|snapchat',
       'hack|hacked|compromised',
       2,

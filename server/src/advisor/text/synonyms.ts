@@ -54,7 +54,8 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
     'identity theft, id theft, identity fraud, identity was stolen, identity stolen, stole my identity, steal my identity, stolen identity, stolen my identity',
   myname:
     'in my name, under my name, in his name, under his name, in her name, under her name, in their name, in your name, in our names',
-  ssn: 'social security number, social security numbers, social security card, ss number, ss card, my social security, my social, her social, his social',
+  ssn: 'social security number, social security numbers, social security card, ss number, ss card, my social security, my social, her social, his social, sons social, daughters social, kids social, childs social',
+  inquiry: 'hard pull, hard pulls, credit pull',
   license: 'licence, drivers license, driver license',
   cheque:
     'a check, the check, fake check, cashiers check, this check, e check, checks cashed, money order',
@@ -94,12 +95,12 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   money: 'dollars, bucks, funds',
   someone: 'somebody, some guy, a guy, this guy, some person',
   parent:
-    'mom, moms, mum, mother, mothers, dad, dads, father, fathers, grandma, grandmas, grandmother, grandpa, grandfather, grandparents',
+    'mom, moms, mum, mother, mothers, dad, dads, father, fathers, grandma, grandmas, grandmother, grandpa, grandfather, grandparents, stepdad, stepmom, stepfather, stepmother, granny, nana',
   relative: 'brother, sister, sibling, aunt, uncle, cousin, family member',
   partner:
     'husband, husbands, wife, wifes, spouse, boyfriend, boyfriends, girlfriend, girlfriends, bf, gf, fiance, fiancee',
   child:
-    'children, kid, kids, son, sons, daughter, daughters, toddler, newborn',
+    'children, kid, kids, son, sons, daughter, daughters, toddler, newborn, teen, teenager, teenagers',
   thisapp: 'this app, your app, porchlight',
   securityscore: 'security score',
   familyplan: 'family plan',

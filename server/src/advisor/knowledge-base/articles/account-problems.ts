@@ -16,6 +16,7 @@ export const ACCOUNT_PROBLEMS_ARTICLES: readonly Article[] = [
       'first my steam, then my reddit, then my email, all with different passwords',
       'I have changed everything and they are still getting in',
       'why am I being hacked over and over',
+      'they hacked my email, then my bank, then my facebook',
     ],
     keywords: 'hack keep again repeatedly multiple several constantly',
     opening:
@@ -57,6 +58,11 @@ export const ACCOUNT_PROBLEMS_ARTICLES: readonly Article[] = [
       'there was a login attempt from china',
       'I got a paypal or bank code by text while I was asleep',
       'a code arrived that I was not expecting',
+      'an email says someone logged in to my google account from a device that I do not own',
+      'I got a notice of a sign in from another state',
+      'is this unusual activity alert something to worry about',
+      'someone is trying to reset my password',
+      'I keep getting locked out because someone is guessing my password',
     ],
     keywords:
       'attempt trying unrequested request reset code login alert unusual country russia china approve prompt',
@@ -86,6 +92,7 @@ export const ACCOUNT_PROBLEMS_ARTICLES: readonly Article[] = [
       'there is a second facebook with my photo adding all my relatives',
       'someone created an account as me',
       'someone is catfishing people with my pictures',
+      'someone is using my pictures on a fake tinder profile',
     ],
     keywords:
       'fake profile impersonating pretending duplicate copy pictures signed registered using',
@@ -113,6 +120,8 @@ export const ACCOUNT_PROBLEMS_ARTICLES: readonly Article[] = [
       'I forgot the passcode to my own phone',
       'I never get the reset email',
       'I am locked out of my laptop',
+      'how do I change my password',
+      'where do I go to change a password',
     ],
     keywords: 'forgot forgotten password passcode reset recover own locked',
     opening:

@@ -25,6 +25,7 @@ export const BREACH_BASICS_ARTICLES: readonly Article[] = [
       'how do hackers get into a company database',
       'how did a stranger learn my password when I never told anyone',
       'are leaked lists public for anyone to see',
+      'where do leaked passwords come from',
     ],
     keywords:
       'breach leak dump paste pastebin combo list collection stuffing database posted',
@@ -119,6 +120,7 @@ export const BREACH_BASICS_ARTICLES: readonly Article[] = [
       'how does the password checkup work without sending my password',
       'where does the checker get its data',
       'is it risky to test my real password online',
+      'a breach site wants money to show my leaked information',
     ],
     keywords: 'checker pwned trust legit hash prefix anonymity safe type enter',
     opening:

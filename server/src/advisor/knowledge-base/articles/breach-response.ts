@@ -33,6 +33,9 @@ export const BREACH_RESPONSE_ARTICLES: readonly Article[] = [
       'I checked my email and it was in a few breaches on sites I barely remember',
       'what do I need to do about a breached site',
       'the breach check found my email, now what',
+      'a site I use was breached',
+      'a website that I use had a breach',
+      'the site where I have an account was breached',
     ],
     keywords:
       'breach leak pwned exposed compromised listed results company old dropbox adobe canva myspace myfitnesspal ticketmaster',

@@ -157,9 +157,13 @@ export const CREDIT_FREEZES_ARTICLES: readonly Article[] = [
       'can I freeze for my mom who has dementia',
       'should I freeze credit for my 8 year old',
       'can a minor have a credit freeze',
+      "my teenager's ssn was in a school breach, can I freeze for him",
+      "how do I protect my children's credit",
+      'how do I freeze credit for my newborn',
+      "how do I freeze my daughter's credit",
     ],
     keywords:
-      'freeze credit child minor baby kid guardian attorney dependent spouse',
+      'freeze credit child minor baby kid guardian attorney dependent spouse teen',
     opening:
       'You can freeze credit for free for a child under 16, or for an adult if you are their guardian or have power of attorney. Other adults, including a spouse, place their own freeze.',
     steps: [

@@ -31,6 +31,9 @@ export const DATA_BROKERS_ARTICLES: readonly Article[] = [
       "how do I get my parents' address off the web",
       'a creepy site lists everyone I have lived with and my old phone numbers',
       'why can anyone look up where I live',
+      'how do I get my phone number off the internet',
+      'can I remove my public records from websites',
+      'I found a profile of myself on a site that I never joined',
     ],
     keywords:
       'databroker optout remove delete erase scrub info internet listed listing address voter',

@@ -30,6 +30,11 @@ export const DEVICES_ARTICLES: readonly Article[] = [
       'is my partner spying on me',
       'someone is stalking me through my phone',
       'he had my phone for a while and now knows everything',
+      'can someone read my texts from another phone',
+      'I think someone has access to my phone and knows what I do',
+      'my ex hacked my phone',
+      'someone keeps getting into my accounts and knows personal things',
+      'my family member put monitoring software on my laptop',
     ],
     keywords:
       'spy stalkerware tracking monitoring watching reading keylogger private knows ex airtag location',

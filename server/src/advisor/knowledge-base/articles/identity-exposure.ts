@@ -18,6 +18,9 @@ export const IDENTITY_EXPOSURE_ARTICLES: readonly Article[] = [
       'my ex knows my social',
       'my employer emailed my ssn to the wrong people',
       'a scammer has my ssn and date of birth',
+      'someone knows my social security number, what can they do',
+      'my ssn got posted online',
+      'I accidentally gave out my ssn',
     ],
     keywords: 'ssn gave exposed stolen has new w2',
     opening:

@@ -31,6 +31,14 @@ export const IDENTITY_THEFT_ARTICLES: readonly Article[] = [
       'someone bought phones in my name',
       'debt collectors are calling about accounts that I never opened',
       'a collection agency wrote about a carrier account that I never had',
+      'collections is calling about an apartment that I never rented',
+      'someone got a phone contract with my details',
+      'a bill came for an account that I never opened',
+      'someone is applying for loans as me',
+      'I think my identity has been stolen',
+      'someone used my information to get a loan',
+      'my identity keeps being used again and again',
+      'a bank account was opened with my ssn',
     ],
     keywords:
       'identitytheft myname opened applied fraudulent account loan card victim financed repo',
@@ -67,6 +75,10 @@ export const IDENTITY_THEFT_ARTICLES: readonly Article[] = [
       'my mom stole my identity, what are my options',
       'my ex opened a card in my name and ran it up',
       'my father took out student loans in my name and kept the money',
+      'my stepmother or in-law used my name for a loan',
+      "my partner's parents ran up debt in his name",
+      'my mom took money and opened accounts using my ssn',
+      'my parent put a bill in my name and did not pay',
     ],
     keywords:
       'myname parent relative ex family debt bill utility loan opened ruined ran',
@@ -107,6 +119,11 @@ export const IDENTITY_THEFT_ARTICLES: readonly Article[] = [
       'my card info was stolen',
       'I see small test charges on my statement',
       'someone stole my card and went shopping',
+      'someone made purchases with my card',
+      'my debit card number was stolen and my money is gone',
+      'there is a charge that I do not recognize',
+      'someone took my card from my wallet',
+      'how long do I have to report card fraud',
     ],
     keywords:
       'card debit charge unauthorized fraudulent skimmer atm purchases used stolen transactions spent',
@@ -137,9 +154,12 @@ export const IDENTITY_THEFT_ARTICLES: readonly Article[] = [
       'the fraud account was removed and came back',
       'how do I know whether my identity has been stolen',
       'I am listed as an authorized user on a strange card',
+      'there are hard pulls from car dealers that I never visited',
+      'credit karma shows an account that I do not know',
+      'there is a debt on my report that I never heard of',
     ],
     keywords:
-      'credit report inquiry collection mine dispute dropped unfamiliar error',
+      'credit report inquiry collection mine dispute dropped unfamiliar error pull',
     opening:
       "It may be a mistake, a lender's unfamiliar name or identity theft. Checking and disputing are free.",
     steps: [
@@ -168,6 +188,9 @@ export const IDENTITY_THEFT_ARTICLES: readonly Article[] = [
       'my refund was stolen',
       'I received a benefits debit card that I did not apply for',
       'should I get an ip pin',
+      "someone is using my son's ssn to work",
+      'the irs says I owe tax on wages that are not mine',
+      'someone is collecting benefits under my number',
     ],
     keywords:
       'tax return irs filed rejected unemployment benefits income wages 1099 stimulus pin',

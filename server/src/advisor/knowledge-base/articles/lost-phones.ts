@@ -36,6 +36,13 @@ export const LOST_PHONES_ARTICLES: readonly Article[] = [
       'my iphone was stolen, what are my next steps',
       'someone stole my phone, how do I keep them out',
       'my phone is lost and offline',
+      'is my stuff safe if my stolen phone had a passcode',
+      'my locked phone was stolen, can they access anything',
+      'I lost my phone, what should I change',
+      'my phone was stolen, do I call the police or the carrier',
+      'can a stolen phone be unlocked or resold',
+      'someone found my phone and will not return it',
+      'I lost my ipad',
     ],
     keywords:
       'phone lost stolen missing thief pickpocket findmy locate erase imei left laptop',

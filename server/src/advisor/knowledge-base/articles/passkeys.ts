@@ -22,6 +22,7 @@ export const PASSKEYS_ARTICLES: readonly Article[] = [
       'a site asks if I want to use face id instead of my password',
       'I do not understand passkeys',
       'is a passkey tied to my fingerprint',
+      'is a passkey just another password',
     ],
     keywords: 'passkey passwordless fingerprint face biometric',
     opening:
@@ -76,6 +77,7 @@ export const PASSKEYS_ARTICLES: readonly Article[] = [
       'if someone steals my phone do they have my passkeys too',
       'I got a new phone, do my passkeys come with it',
       'how do I recover an account when the passkey is lost',
+      'where is a passkey saved',
     ],
     keywords: 'passkey lose lost device sync transfer switch another stored',
     opening:

@@ -22,6 +22,10 @@ export const PASSWORD_HANDLING_ARTICLES: readonly Article[] = [
       'is it bad that a site can show me my password',
       'how do sites check my password without storing it',
       'why does the site say my new password is too similar',
+      'how does a website keep my password safe if it has to know it',
+      'how are passwords stored',
+      'why can support not look up my password',
+      'is it normal for a company to send my password by email or letter',
     ],
     keywords:
       'password hash salted encrypted plain text plaintext store reset emailed bcrypt welcome',

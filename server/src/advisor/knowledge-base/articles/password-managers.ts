@@ -24,6 +24,10 @@ export const PASSWORD_MANAGERS_ARTICLES: readonly Article[] = [
       'can a password manager be hacked',
       'is a password manager worth it',
       'are password managers safer than memorizing',
+      'what is the catch with password managers',
+      'do experts really use password managers',
+      'is it risky to use the browser extension',
+      'what if my computer with the vault gets stolen',
     ],
     keywords:
       'passwordmanager vault trust safe eggs basket single failure cloud encrypted',
@@ -56,6 +60,9 @@ export const PASSWORD_MANAGERS_ARTICLES: readonly Article[] = [
       'does it change my passwords for me',
       'how do I log in at work if I do not know my passwords',
       'how do I get my family to use a password manager',
+      'is there an app that remembers passwords',
+      'what is a password manager',
+      'I keep forgetting my passwords and resetting them',
     ],
     keywords:
       'passwordmanager recommend best choose start setup free switch import export remember autofill',

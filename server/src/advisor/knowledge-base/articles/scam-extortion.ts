@@ -21,9 +21,15 @@ export const SCAM_EXTORTION_ARTICLES: readonly Article[] = [
       'they have a video of me and threaten to send it to everyone I know',
       'I am being blackmailed, should I pay',
       'I shared intimate pictures with a stranger online',
+      'they will leak my nudes to my school unless I pay tonight',
+      'someone has naked pictures of me',
+      'I got sextorted and blocked them, what now',
+      'a stranger screen recorded me and wants payment',
+      'they are threatening to post my nudes',
+      'my son sent a nude and is being threatened',
     ],
     keywords:
-      'sextortion nudes naked intimate explicit photos video recorded blackmail threat followers',
+      'sextortion nudes naked intimate explicit photos video recorded blackmail threat followers nude sextorted',
     opening:
       "This is sextortion. It is a crime, and it is not your fault. Don't pay, because paying usually brings more demands. Many blackmailers move on once they are ignored.",
     steps: [

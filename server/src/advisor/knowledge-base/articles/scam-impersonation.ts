@@ -53,6 +53,9 @@ export const SCAM_IMPERSONATION_ARTICLES: readonly Article[] = [
       'someone claiming to be a police officer called me',
       'is the irs really calling me',
       'a recorded message says there is a lawsuit against me',
+      'a man at the door says he is from the power company and needs payment',
+      'a caller says he is from the government and wants gift cards',
+      'is the call about my social being compromised real',
     ],
     keywords:
       'irs government police sheriff warrant arrest jury suspended customs medicare officer agent utility shut fbi',
@@ -83,6 +86,10 @@ export const SCAM_IMPERSONATION_ARTICLES: readonly Article[] = [
       'a text says my daughter dropped her phone and needs a bill paid',
       'I heard screaming and a ransom demand',
       'my cousin is stranded abroad and asks for a wire',
+      'my boss wants me to get gift cards for the team and keep it quiet',
+      'an email from the ceo asks for an urgent wire',
+      "my friend's account is asking to borrow money",
+      'a caller said that my relative is in the hospital and needs cash',
     ],
     keywords:
       'grandson grandchild bail jail kidnapped voice ai deepfake boss ceo pastor favor emergency',

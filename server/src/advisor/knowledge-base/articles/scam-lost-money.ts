@@ -41,6 +41,7 @@ export const SCAM_LOST_MONEY_ARTICLES: readonly Article[] = [
       'I lost money in a gift card scam, who do I report it to',
       'I paid with gift cards, is there any hope',
       'a caller made me buy gift cards',
+      'I paid for a vehicle with ebay gift cards and it never showed up',
     ],
     keywords: 'giftcard itunes steam play prepaid vanilla scratched',
     opening:
@@ -76,6 +77,9 @@ export const SCAM_LOST_MONEY_ARTICLES: readonly Article[] = [
       'my mother wired her savings to a scammer',
       'I transferred money and then they blocked me',
       'can I do a chargeback after a scam',
+      'I already paid',
+      'I already paid them, what now',
+      'I already sent the money',
     ],
     keywords:
       'scammed sent paid lost money back refund zelle venmo cashapp wire western union reverse',

@@ -20,6 +20,7 @@ export const SCAM_MARKETPLACES_ARTICLES: readonly Article[] = [
       'I listed something for sale and got an odd reply',
       'the buyer insists on paypal and a shipping agent',
       'is this buyer scamming me',
+      'someone wants to buy my car sight unseen and mail a certified check',
     ],
     keywords:
       'selling sell buyer marketplace craigslist ebay listing upgrade business mover ship pending offerup poshmark mercari depop',
@@ -54,9 +55,13 @@ export const SCAM_MARKETPLACES_ARTICLES: readonly Article[] = [
       'I think I bought from a scam site',
       'the charge came from a random name overseas and there is no confirmation email',
       'is this seller scamming me',
+      'I bought a console from a guy on twitter and he ghosted me',
+      'I paid a seller on facebook and the item never came',
+      'is this deal on a cheap truck real',
+      'the online shop will not answer or refund me',
     ],
     keywords:
-      'store shop seller bought ordered buying arrived tickets puppy cheap discount counterfeit tracking',
+      'store shop seller bought ordered buying arrived tickets puppy cheap discount counterfeit tracking ghosted',
     opening:
       'Very low prices, a brand-new site, and payment by Zelle, crypto or "friends and family" are signs of a scam. A padlock in the address bar does not mean a store is honest.',
     steps: [
@@ -79,6 +84,7 @@ export const SCAM_MARKETPLACES_ARTICLES: readonly Article[] = [
       'the same house is listed at a higher price elsewhere',
       'I sent a deposit for a room and now they do not answer',
       'the airbnb host wants payment outside the site',
+      'the person renting the house is out of town and cannot show it',
     ],
     keywords: 'rental rent landlord apartment lease keys tour sublet roommate',
     opening:

@@ -55,6 +55,10 @@ export const SCAM_OFFERS_ARTICLES: readonly Article[] = [
       'my coworker earns ten percent a week with a trading bot',
       'is this investment opportunity a ponzi',
       'a mentor wants me to deposit more to unlock my earnings',
+      'a guy on instagram says he can flip 200 into 2000',
+      'is cash flipping real',
+      'I cannot withdraw from the exchange',
+      'I was added to a stock tips group',
     ],
     keywords:
       'invest investment crypto bitcoin forex trading platform withdraw profit returns wallet seed flip metamask ponzi pyramid',
@@ -123,6 +127,10 @@ export const SCAM_OFFERS_ARTICLES: readonly Article[] = [
       'someone wants to give away a piano if I pay the movers',
       'I have to pay a clearance fee to receive a gift',
       "a relative's account messaged me about a government program that pays out",
+      'someone on facebook says I won money',
+      'I was told that I qualify for free money',
+      'an email from a prince or widow wants to share a fortune',
+      'a letter says a relative I never heard of died abroad and left me millions',
     ],
     keywords:
       'won winner prize lottery sweepstakes inheritance grant giveaway upfront advance fee',

@@ -26,6 +26,9 @@ export const SCAM_PAYMENTS_ARTICLES: readonly Article[] = [
       "I deposited a scammer's check, what happens now",
       'a company wants to pay me to wrap my car with an ad',
       'they will send a check and I pay the installer',
+      'someone online offered to send me money by check',
+      'they want me to cash a check and keep a part',
+      'my bank froze my account after I deposited a check from a stranger',
     ],
     keywords:
       'cheque deposit deposited cashier bounced cleared overpayment extra sugar daddy allowance wrap',
@@ -89,6 +92,8 @@ export const SCAM_PAYMENTS_ARTICLES: readonly Article[] = [
       'someone zelled me by mistake and keeps calling to get it back',
       'a stranger venmoed me and says it was meant for rent',
       'a company that I never borrowed from deposited a loan',
+      'extra money appeared in my account and I do not know why',
+      'someone paid me by mistake, is it a scam',
     ],
     keywords:
       'unexpected deposit random money appeared accident mistake sent back payday lender put',

@@ -21,6 +21,7 @@ export const SCAM_SHARED_DETAILS_ARTICLES: readonly Article[] = [
       'I clicked on a phishing link, what should I do',
       'I opened a scam link on my iphone',
       'I clicked unsubscribe in a spam email, is that bad',
+      'I already clicked it',
     ],
     keywords:
       'clicked link opened tapped attachment pdf qr accidentally phishing',

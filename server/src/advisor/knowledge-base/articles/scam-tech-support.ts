@@ -18,6 +18,10 @@ export const SCAM_TECH_SUPPORT_ARTICLES: readonly Article[] = [
       'my mother paid for fake virus removal',
       'they locked my computer and want money',
       'I called a fake printer support number',
+      'a scammer had access to my computer, what could they have taken',
+      'my elderly neighbor let a caller on to her pc',
+      'they showed me errors on my computer and charged me',
+      'I gave them the code to connect to my laptop',
     ],
     keywords:
       'remote access tech support anydesk teamviewer ultraviewer control computer let microsoft',
@@ -51,6 +55,7 @@ export const SCAM_TECH_SUPPORT_ARTICLES: readonly Article[] = [
       'a robocall from apple says my icloud was breached and to press 1',
       'someone called claiming to be from microsoft about my computer',
       'my internet provider supposedly called to say that I am hacked',
+      'my computer started beeping and says not to turn it off and to call a number',
     ],
     keywords:
       'popup virus warning infected alarm notification browser support defender captcha',

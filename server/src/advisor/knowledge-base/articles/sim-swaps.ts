@@ -28,6 +28,7 @@ export const SIM_SWAPS_ARTICLES: readonly Article[] = [
       'can someone clone my phone and see my texts',
       'my phone number was hijacked',
       'my phone went to sos and then my crypto was stolen',
+      "all my calls go to someone else's phone and mine has no service",
     ],
     keywords:
       'simswap sim cloned ported number carrier service sos stolen transferred',
@@ -91,6 +92,9 @@ export const SIM_SWAPS_ARTICLES: readonly Article[] = [
       'why use an app for codes when texts work fine',
       'is sms 2fa worse than no 2fa',
       'is text two factor worth having given sim swaps',
+      'which is more secure, sms or an authenticator',
+      'app codes versus text codes',
+      'is getting codes by text bad',
     ],
     keywords: 'text 2fa code only better weak insecure simswap versus safer',
     opening:

@@ -20,6 +20,10 @@ export const SPAM_ARTICLES: readonly Article[] = [
       'someone gave out my number as a prank',
       'I keep getting texts meant for a different name',
       'insurance and loan offers call me constantly',
+      'I get calls from scammers all day',
+      'is there an app to block scam calls',
+      'someone put my number on a website and now it will not stop ringing',
+      'what should I do with a spam text',
     ],
     keywords:
       'spam calls texts robocall telemarketer junk block stop constant nonstop unknown',

@@ -90,6 +90,9 @@ export const TWO_FACTOR_ARTICLES: readonly Article[] = [
       'is a screenshot of my backup codes ok',
       'what is the safest way to back up 2fa',
       'what if my phone dies and it has all my codes',
+      'how can I make sure I never lose my authenticator codes',
+      'does the authenticator back up automatically',
+      'how do I export my codes',
     ],
     keywords:
       'authenticator 2fa backup backupcode transfer move new sync export case',
@@ -126,6 +129,10 @@ export const TWO_FACTOR_ARTICLES: readonly Article[] = [
       'I am locked out of my account because of 2fa',
       'I reinstalled the authenticator and lost everything',
       'how do I get in without the authenticator code',
+      'I cannot log in because I no longer have my old phone',
+      'my codes are gone after my phone was repaired',
+      'I switched phones and lost my two factor',
+      'the app lost all my tokens',
     ],
     keywords:
       'authenticator 2fa locked lost broke wiped reset deleted gone empty old number',
@@ -153,6 +160,7 @@ export const TWO_FACTOR_ARTICLES: readonly Article[] = [
       'my codes stopped working after a time zone change',
       'the qr code will not scan',
       'two apps show different codes',
+      'I never get the text code when I try to log in',
     ],
     keywords:
       '2fa code invalid incorrect rejected arriving receiving clock abroad',

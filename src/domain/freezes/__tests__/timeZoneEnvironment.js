@@ -7,12 +7,12 @@ module.exports = class TimeZoneEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
     this.global.setTimeZone = timeZone => {
-      process.env.TZ = timeZone;
+      Object.assign(process.env, {TZ: timeZone});
     };
   }
 
   async teardown() {
-    process.env.TZ = this.initialTimeZone;
+    Object.assign(process.env, {TZ: this.initialTimeZone});
     await super.teardown();
   }
 };

@@ -16,6 +16,7 @@ const GB2312_EMAIL = createMime(
   'Content-Type: text/plain; charset=gb2312\nContent-Transfer-Encoding: quoted-printable',
   '=C4=E3=BA=C3',
 );
+// eslint-disable-next-line @react-native/no-deep-imports -- The class has no top-level export.
 const PhoneBlob = require('react-native/Libraries/Blob/Blob').default;
 const originalDescriptors = Object.getOwnPropertyDescriptors(globalThis);
 

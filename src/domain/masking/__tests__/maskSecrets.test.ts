@@ -44,8 +44,9 @@ test.each([
     'See https://a.example/p/1?token=•••&id=•••#•••.',
   ],
   ['Pay [bit.ly/x?dG9rZW4=]', 'Pay [bit.ly/x?•••]'],
-])('masks %j', (text, expected) => {
+])('masks %j idempotently', (text, expected) => {
   expect(maskSecrets(text)).toBe(expected);
+  expect(maskSecrets(expected)).toBe(expected);
 });
 
 test.each([

@@ -106,3 +106,13 @@ test('a long message can be expanded right after the check', async () => {
   await app.press('Show more');
   expect(screen.getByText(/Goodbye/)).toBeOnTheScreen();
 });
+
+test('the advisor opens with the masked message', async () => {
+  const app = await openScamCheck(createScamPhone());
+  await submitMessage(app, 'Send us the code 482913');
+  await app.press('Ask advisor about this');
+  expect(screen.getByLabelText('Your question')).toHaveDisplayValue(
+    'What should I do about this message?',
+  );
+  expect(screen.getByText('Send us the code ••••••')).toBeOnTheScreen();
+});

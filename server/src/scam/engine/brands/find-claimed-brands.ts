@@ -42,7 +42,7 @@ export const BRAND_ALIAS = new RegExp(
 const CLAIM_PREFIX =
   /(?:^\W{0,6}(?:(?:free ?msg|alert|notice|urgent|from|frm|the|dear)\W{1,4})?|(?:this is|message from|notice from|thank you for (?:choosing|using)|sincerely,|regards,) (?:the )?|©(?: \d{4})? ?)$/;
 const CLAIM_SUFFIX =
-  /^(?: \w+)?\W{0,2}(?::|\b(?:account|acct|id|card|debit|wallet|membership|subscription|package|parcel|shipment|alerts?|notice|notification|support|team|security|fraud|customer|member|shopper|user|online|rewards?|points|bill|billing|refund|toll)\b)/;
+  /^(?: \w+)?\W{0,2}(?::|\b(?:account|acct|id|card|debit|wallet|membership|subscription|package|parcel|box|shipment|alerts?|notice|notification|support|team|security|fraud|customer|member|shopper|user|online|rewards?|points|bill|billing|refund|toll)\b)/;
 const DEPARTMENT_WORD =
   /alert|bank|support|service|secur|team|online|\bid\b|pay|store|deliver|reward|cloud|notif|express|live/;
 const CONTEXT_LENGTH = 40;

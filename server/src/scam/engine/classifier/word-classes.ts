@@ -36,6 +36,12 @@ const WORDS_BY_CLASS: Record<string, string> = {
   leisure: `golf tennis yoga wine yacht villa horse horseback spa gala barbecue exhibition sushi hiking`,
   affection: `darling sweetheart handsome beautiful lonely single dating gentleman queen soulmate sexy widow`,
   relative: `mom dad grandma grandpa grandson granddaughter son daughter auntie nana`,
+  exposure: `webcam camera recording footage screenshots nudes porn leak expose`,
+  government: `tax benefits federal government officer agent sheriff police investigation ebt dmv medicaid`,
+  survey: `survey feedback opinion questionnaire poll questions loyal loyalty`,
+  mailbox: `mailbox webmail inbox storage quota server administrator`,
+  renewal: `renew renewal subscription membership invoice charged billed debited`,
+  favor: `favor favour errand help kindly need`,
   secrecy: `confidential secret discreet discreetly quietly private privately`,
   schedule: `appointment reservation scheduled reminder tomorrow monday tuesday wednesday thursday friday
     saturday sunday pm`,

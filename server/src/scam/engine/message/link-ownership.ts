@@ -1,4 +1,7 @@
-import {THROWAWAY_SUFFIXES} from '../domains/domain-lists.js';
+import {
+  OFFICIAL_SOUNDING_WORDS,
+  THROWAWAY_SUFFIXES,
+} from '../domains/domain-lists.js';
 import {isFreeMailboxHost} from '../domains/is-free-mailbox.js';
 import {
   abbreviatesName,
@@ -22,6 +25,13 @@ export function isSenderNamedAfterDomain({
     !from?.host ||
     isFreeMailboxHost(from.host) ||
     claimedBrands.some(({isInDisplayName}) => isInDisplayName)
+  ) {
+    return false;
+  }
+  // "phantom-claims.app" carries the name "Phantom", but in the way that a fake does.
+  if (
+    from.host.label.includes('-') &&
+    from.host.label.search(OFFICIAL_SOUNDING_WORDS) >= 0
   ) {
     return false;
   }
@@ -62,6 +72,7 @@ export function isSendersOwnLink(host: Host, message: SenderContext): boolean {
   }
   const isSameOwner =
     from.host.domain === host.domain ||
+    (host.suffix === 'com' && abbreviatesName(host, from.host.label)) ||
     (from.host.label === host.label && !THROWAWAY_SUFFIXES.has(host.suffix));
   return (
     isSameOwner &&

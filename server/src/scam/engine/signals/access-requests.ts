@@ -12,7 +12,7 @@ const detectCodeRequest = definePhraseSignal({
       anyOf: [
         /(?:send|give|tell|read|text|forward) (?:me|us|back) ~ (?:(?:verification|security|digit|one[- ]time|confirmation|voice) (?:code|pin|passcode|number)|otp|code ~ (?:received?|got|get|sent|texted))/,
         /(?:reply|respond|text back) (?:back )?with (?:the|your|that) ~ (?:(?:verification|security|digit|one[- ]time) (?:code|pin|passcode)|otp|code ~ (?:received?|sent|sending|texted))/,
-        /(?:code|otp) ~ (?:by mistake|by accident|accidentally) ~~ (?:send|forward|share|text|give)/,
+        /(?:(?:code|otp) ~ (?:by mistake|by accident|accidentally)|(?:by mistake|by accident|accidentally) ~ code) ~~ (?:send|forward|share|text|give)/,
         /(?:send|sent|sending|text|texted) (?:you )?(?:a|the|my) (?:\S+ ){0,3}code ~~ (?:(?:send|read|text|forward|give) (?:it|that) (?:back|to me|to us|over)|tell me|(?:you are|you're|your) real)/,
         /(?:get|got|receive|received) (?:a|the) (?:\S+ ){0,2}code ~~ (?:send|text|read|forward|give) (?:it|that) (?:to (?:me|us)|back|over)/,
         /(?:share|provide|read|give) (?:the|this|that) (?:\w+ )?(?:code|otp) (?:with|to) (?:me|us|our (?:fraud|security) \w+)/,

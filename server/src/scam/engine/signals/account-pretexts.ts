@@ -118,7 +118,7 @@ const detectInvoiceCallback = definePhraseSignal({
     {
       weight: 3.5,
       anyOf: [
-        /(?:cancel|cancellation|refunds?|dispute|did(?: not|n'?t) (?:make|authori[sz]e|place)|not you) ~~ _phone_/,
+        /(?:cancel|cancellation|refunds?|dispute|reversal|did(?: not|n'?t) (?:make|authori[sz]e|place|request|approve)|not you) ~~ _phone_/,
         /_phone_ ~ (?:cancel|refund|dispute|opt out)/,
       ],
       requires: [

@@ -2,6 +2,7 @@ import {definePhraseSignal} from './phrase-signal.js';
 
 const detectCallbackRequest = definePhraseSignal({
   code: 'request_callback',
+  isLure: true,
   title: 'It gives you a number to call',
   detail: "Use the number on your card or the company's website instead.",
   rules: [
@@ -12,7 +13,7 @@ const detectCallbackRequest = definePhraseSignal({
         /press (?:1|one)/,
       ],
       requires: [
-        /not (?:you|made by you|authori[sz]ed?|recogni[sz]e)|(?:wasn't|isn't) you|did(?: not|n'?t) (?:make|authori[sz]e|place|order|request|initiate|attempt)|unauthori[sz]ed|suspended|locked|blocked|restricted|de-?activated|frozen|compromised|warrant|lawsuit|legal action|to claim|refund|dispute|disconnected|suspicious|on hold/,
+        /not (?:you|made by you|authori[sz]ed?|recogni[sz]e)|(?:wasn't|isn't) you|did(?: not|n'?t) (?:make|authori[sz]e|place|order|request|initiate|attempt|ask|do)|unauthori[sz]ed|suspended|locked|blocked|restricted|de-?activated|frozen|compromised|warrant|lawsuit|legal action|to claim|refund|dispute|disconnected|suspicious|on hold|verify your|will (?:close|be closed)/,
       ],
       // Banks name the card or account that an alert is about; a mass text cannot.
       unless:

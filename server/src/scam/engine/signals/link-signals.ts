@@ -68,7 +68,7 @@ function getUnverifiedLinkWeight(
   hasLure: boolean,
 ): number {
   if (isEmail) {
-    return hasLure ? 1.5 : 0.5;
+    return hasLure || link.type === 'shared_host' ? 1.5 : 0.5;
   }
   // Businesses text short, memorable domains; hyphens and digits mark one made for a campaign.
   const isImprovised = link.type === 'unknown' && /[-\d]/.test(link.host.label);

@@ -65,9 +65,9 @@ const detectJobOffer = definePhraseSignal({
       unless:
         /your application|you applied|thanks for applying|job alert|unsubscribe/,
       anyOf: [
-        /recruit(?:er|ers|ing|ment)|hiring|staffing|hr|job|position|role|vacanc(?:y|ies)|openings|opportunity|(?:testers?|assistants?) (?:wanted|needed)|looking for work/,
+        /recruit(?:er|ers|ing|ment)|hiring|staffing|hr|job|position|role|vacanc(?:y|ies)|openings|opportunity|helpers|merchant|(?:testers?|assistants?) (?:wanted|needed)|looking for work/,
         /remote(?:ly)?|from (?:home|anywhere)|on your phone|minutes (?:a|per) day|online (?:job|work)|part[- ]time|flexible (?:\w+ )?(?:work|hours|schedule)|(?:spare|free) time/,
-        /(?:earn|make|paid|pays?|salary|income) ~ _amount_\w+|_amount_\w+ ?(?:\/|per |an? )?(?:hr|hour|day|daily|week|weekly|month|monthly)|extra (?:income|cash|money)|same[- ]day pay|paid (?:daily|the same day)/,
+        /(?:earn|make|paid|pays?|salary|income) ~ _amount_\w+|_amount_\w+ ?(?:\/|per |an? )?(?:hr|hour|day|daily|week|weekly|month|monthly)|extra (?:income|cash|money)|same[- ]day pay|(?:paid|pay is sent|settled) (?:daily|the same day|every (?:day|evening))|commission|_amount_\w+ each/,
         /no (?:experience|interview|skills)|free training|simple tasks?|\d\d (?:years (?:old|of age)|or older|and (?:over|older))|over 2\d/,
         /your (?:resume|cv|profile|background)|whats ?app|telegram/,
         /(?:are you|if you(?:'re| are)) (?:interested|open to)|interested(?=\?)|reply \W?(?:yes|interested)|(?:like|want) (?:more|the) (?:information|details|info)|spots (?:left|available)/,
@@ -92,6 +92,7 @@ const detectJobOffer = definePhraseSignal({
         /(?:paid|earn|money|commission) ~ (?:lik(?:e|ing)|rat(?:e|ing)|review(?:ing)?|watch(?:ing)?|boost(?:ing)?|optimi[sz](?:e|ing)) (?:\w+ )?(?:videos|products|hotels|apps|movies|posts|listings)/,
         /paid ~ to drive ~ (?:decal|sticker|wrap|logo)|(?:mystery|secret) shopper|(?:car|vehicle) wrap(?:ped|ping)? ~~ (?:paid|_amount_\w+)|wrap your (?:car|vehicle)|re-?ship(?:ping)? packages/,
         /help(?:ing)? ~ merchants ~ (?:data|visibility|ratings?|sales|reviews)/,
+        /receiv(?:e|ing) ~ payments ~ your (?:bank )?account ~ forward(?:ing)?/,
         /(?:send|mail) you a check ~~ (?:equipment|supplies|vendor)/,
         /(?:deposit|recharge|top up) ~~ (?:unlock|withdraw|complete) ~ (?:tasks?|commissions?|earnings)/,
       ],
@@ -221,7 +222,7 @@ const detectUnsolicitedOffer = definePhraseSignal({
       weight: 1.75,
       maxLength: 1200,
       anyOf: [
-        /(?:loans?|debts?) ~ (?:forgiven(?:ess)?|discharged?|eliminated|erased|wiped|relief|cancell?ation)/,
+        /pre-?selected ~ loan|(?:loans?|debts?) ~ (?:forgiven(?:ess)?|discharged?|eliminated|erased|wiped|relief|cancell?ation)/,
         /(?:pre-?approved|approved|qualif(?:y|ied)|request|borrow) (?:for )?(?:up to |a )?(?:_amount_\w+ ~ (?:loan|funds|funding|deposit(?:ed)?)|(?:loan|funding) ~ _amount_\w+)/,
         /no credit check|bad credit (?:is )?ok/,
         /(?:car|vehicle|auto)(?:'s)? (?:extended )?warranty ~ (?:expir(?:e|ed|es|ing)|final)/,

@@ -15,6 +15,7 @@ const detectFeeRequest = definePhraseSignal({
         /(?:unpaid|outstanding|insufficient) (?:\w+ ){0,2}(?:postage|(?:shipping|customs|delivery) (?:fees?|charges?|duty))/,
         /(?:re-?delivery|customs|clearance|release|processing) (?:fee|charge|duty) ~ (?:required|due|must be paid|needed|owed|to (?:release|receive|claim))/,
         /confirm the (?:settlement|payment) ~ _amount_small|payment of (?:customs|shipping|delivery)/,
+        /(?:fee|insurance|deposit|tax)(?: payment)? (?:is |must be )?(?:needed|required|paid) (?:first|up ?front)/,
         /(?:just|only) (?:pay|cover) (?:for |the )?(?:shipping|postage|s&h)/,
       ],
     },

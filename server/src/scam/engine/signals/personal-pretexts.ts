@@ -12,7 +12,7 @@ const detectRomance = definePhraseSignal({
     {
       weight: 3,
       anyOf: [
-        /oil rig|deployed|peacekeeping|deployment|offshore|(?:stuck|held|detained|stranded) (?:at|in|by) (?:the )?(?:customs|airport)|leave (?:papers|request|form)/,
+        /oil rig|hospital ~ (?:pay|bill|operate)|(?:buy|pay for) (?:the|my) (?:ticket|flight|visa)|deployed|peacekeeping|deployment|offshore|(?:stuck|held|detained|stranded) (?:at|in|by) (?:the )?(?:customs|airport)|leave (?:papers|request|form)/,
       ],
       requires: [
         /my (?:love|dear|darling|queen|king|heart)|darling|sweetheart|honey|babe|baby|widow(?:ed|er)?|soul ?mate/,
@@ -43,7 +43,7 @@ const detectFamilyEmergency = definePhraseSignal({
       weight: 3.5,
       maxLength: 900,
       anyOf: [
-        /(?:new|temporary|temp|different|friend'?s|work) (?:phone |mobile |cell )?(?:number|#)|(?:using|on|from|borrowed|off) (?:a|my) (?:friend|mate|coworker|roommate)'?s? (?:phone|mobile)|save this (?:number|one)|(?:delete|remove) (?:the|my) old (?:number|one)|(?:text|message|whats ?app) me ~ on this number/,
+        /(?:new|temporary|temp|different|friend'?s|work) (?:phone |mobile |cell )?(?:number|#)|(?:using|on|from|borrowed|off) (?:a|my) (?:friend|mate|coworker|roommate)'?s? (?:phone|mobile)|save this (?:number|one)|(?:switched|changed) (?:networks?|carriers?|providers?)|(?:delete|remove) (?:the|my) old (?:number|one)|(?:text|message|whats ?app) me ~ on this number/,
         /(?:phone|mobile) ~ (?:broke|broken|smashed|stolen|damaged|toilet|water|sink) ~~ (?:number|text me|message me|whats ?app)/,
         /(?:broke|smashed|dropped|lost|cracked|changed) my (?:phone|mobile|number|provider) ~~ (?:number|text me|message me|whats ?app|old one)/,
       ],
@@ -55,7 +55,7 @@ const detectFamilyEmergency = definePhraseSignal({
       weight: 3.25,
       maxLength: 900,
       anyOf: [
-        /in jail|in custody|arrested|bail|(?:car |an )accident|in (?:big )?trouble|kidnapped|we have your|(?:been|got|was) (?:mugged|robbed)|stranded|i'm stuck|can't (?:log ?in to|access|get in(?:to)?) my (?:online )?bank(?:ing)?/,
+        /in jail|in custody|police station|arrested|bail|(?:car |an )accident|in (?:big )?trouble|kidnapped|we have your|(?:been|got|was) (?:mugged|robbed)|stranded|i'm stuck|can't (?:log ?in to|access|get in(?:to)?) my (?:online )?bank(?:ing)?/,
       ],
       requires: [
         /mom|mum|dad|grandma|grandpa|nana|granny|grandson|granddaughter|son|daughter|nephew|niece|auntie|your (?:oldest|youngest|eldest)|it'?s me|my (?:wallet|bag|passport)/,
@@ -73,20 +73,28 @@ const detectSextortion = definePhraseSignal({
   category: 'sextortion',
   rules: [
     {
+      weight: 3.5,
+      maxLength: 600,
+      anyOf: [
+        /(?:_amount_\w+|pay me|pay up) ~ or (?:else )?(?:i'?ll|i will|your (?:wife|husband|boss|family|friends)|everyone)/,
+      ],
+      requires: [/screenshots|pictures|pics|photos|videos?|nudes/],
+    },
+    {
       weight: 5,
       minCueCount: 4,
       overridesReassurance: true,
       requires: [
         /_amount_\w+|\d ?(?:btc|bitcoins?)/,
-        /i (?:have|will|know|am)/,
+        /i (?:have|will|know|am|put|installed|get)/,
       ],
       maxLength: 6000,
       anyOf: [
         /webcam|your camera|pegasus|spyware|trojan|malware|keylogger|hacked|access to your (?:devices?|e-?mail|accounts?)/,
         /porn\w{0,8}|adult (?:web)?(?:sites?|videos?|content)|masturbat\w{0,3}|nudes?|naked|intimate|embarrassing|dirty|pervert/,
-        /(?:video|videos|recording|footage|clips?|photos) of you|recorded|split[- ]screen/,
+        /(?:video|videos|recording|footage|clips?|photos) of you|recorded|the (?:recording|footage)|split[- ]screen/,
         /bitcoins?|btc|litecoin|monero|my (?:\w+ )?wallet/,
-        /your (?:\w+ )?(?:contacts|friends|family|relatives|colleagues|reputation)|my silence/,
+        /your (?:\w+ )?(?:contacts|friends|family|relatives|colleagues|reputation)|my silence|everyone you know/,
       ],
     },
     {

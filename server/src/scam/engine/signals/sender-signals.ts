@@ -6,7 +6,11 @@ import {isFreeMailboxHost} from '../domains/is-free-mailbox.js';
 import {isRandomLabel} from '../domains/is-random-label.js';
 import type {Message} from '../message/parse-message.js';
 import type {Finding} from './finding.js';
-import {isSenderNamedAfterDomain} from '../message/link-ownership.js';
+import {getNameWords} from '../domains/match-name.js';
+import {
+  getUnverifiedLinks,
+  isSenderNamedAfterDomain,
+} from '../message/link-ownership.js';
 
 const ORGANIZATION_NAME =
   /\b(?:support|security|billing|bank|admin(?:istrator)?|help ?desk|department|dept|customer (?:service|care)|invoice|payroll|rewards?|delivery|lottery|federal|account)\b/i;
@@ -190,6 +194,19 @@ function detectAuthenticationFailure({
   };
 }
 
+function hasRoleAddressAndLink(message: Message): boolean {
+  const {from} = message.headers;
+  const nameWords = getNameWords(from?.displayName ?? '');
+  const isPersonalAddress =
+    nameWords.some(word => from?.localPart.toLowerCase().includes(word)) ||
+    /[._][a-z]{3}/.test(from?.localPart ?? '');
+  return (
+    from?.displayName !== '' &&
+    !isPersonalAddress &&
+    getUnverifiedLinks(message).length > 0
+  );
+}
+
 /** The counterpart of `detectUnverifiedLink` for email: bait from an address unrelated to the sender's name. */
 export function detectUnverifiedSender(
   message: Message,
@@ -198,7 +215,7 @@ export function detectUnverifiedSender(
   const {from} = message.headers;
   if (
     !from?.host ||
-    !findings.some(({isLure}) => isLure) ||
+    !(findings.some(({isLure}) => isLure) || hasRoleAddressAndLink(message)) ||
     isSenderNamedAfterDomain(message)
   ) {
     return undefined;

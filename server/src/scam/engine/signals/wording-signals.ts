@@ -6,9 +6,9 @@ import type {Finding} from './finding.js';
 export const MAX_WORDING_WEIGHT = 3.5;
 const MIN_WORDING_WEIGHT = -1.5;
 /** The weight of wording that the classifier finds as likely to be a scam as not. */
-const NEUTRAL_WORDING_WEIGHT = 1.9;
+const NEUTRAL_WORDING_WEIGHT = 2.2;
 /** The same for a plain notice, which gives a scammer no way to get anything back. */
-const NEUTRAL_NOTICE_WEIGHT = 0.75;
+const NEUTRAL_NOTICE_WEIGHT = 1;
 const INVITES_RESPONSE =
   /\?|_(?:link|phone|email)_|\b(?:i|me|my|click|tap|link|visit|call|reply(?! stop)|send|mov(?:e|ing)|give|provide|scan|http|https|attached|attachment|below|here)\b/;
 

@@ -42,7 +42,7 @@ const detectOpenerPhrase = definePhraseSignal({
         /(?:found|saw|have|noticed|saved|came across) (?:your|this) (?:phone )?number ~ (?:contacts?|address book|phone ?book|phone|list)/,
         /(?:your|this) number ~ my (?:contacts?|address book|phone ?book)|my (?:contacts|address book|phone ?book) ~ (?:your|this) number/,
         /(?:if|whether) (?:this is|you still use) (?:this number|\w+'s (?:phone|number))|is this the (?:right|correct) number|may i (?:know|ask|have) your name|(?:entered|dialed|typed|saved|added) ~ (?:digit|number) (?:wrong|incorrectly)/,
-        /whose number (?:this is|is this)|did you change your number/,
+        /i thought (?:this|you) (?:was|were) (?:my friend|someone)|whose number (?:this is|is this)|did you change your number/,
         /have we met|(?:meeting|acquaintance|encounter) is (?:a kind of )?(?:fate|destiny)|maybe we (?:can|could) be friends/,
         /(?:assistant|secretary) ~ (?:wrong|number)/,
         /wrong (?:number|person) ~~ (?:friends?|fate|destiny|kind|nice|polite|your name|where are you from|disturb\w{0,3}|bother\w{0,3})/,

@@ -1,5 +1,5 @@
 import type {AppData} from '../appData';
-import type {Breach} from '../records';
+import {breachSchema, type Breach} from '../records';
 
 const MAXIMUM_AGE_MS = 48 * 60 * 60 * 1000;
 
@@ -46,14 +46,24 @@ export function getCatalogueState(
     : 'stale';
 }
 
-/** Both sides were parsed by `breachSchema`, so their keys have the same order. */
+const BREACH_FIELDS = Object.keys(breachSchema.entries) as (keyof Breach)[];
+
+function isSameBreach(a: Breach, b: Breach | undefined): boolean {
+  return (
+    a.dataClasses.length === b?.dataClasses.length &&
+    a.dataClasses.every((name, index) => name === b.dataClasses[index]) &&
+    BREACH_FIELDS.every(
+      field => field === 'dataClasses' || a[field] === b[field],
+    )
+  );
+}
+
 export function getChangedBreaches(
   cachedBreaches: AppData['breaches'],
   receivedBreaches: Breach[],
 ): Breach[] {
   return receivedBreaches.filter(
-    breach =>
-      JSON.stringify(breach) !== JSON.stringify(cachedBreaches[breach.id]),
+    breach => !isSameBreach(breach, cachedBreaches[breach.id]),
   );
 }
 

@@ -201,6 +201,18 @@ describe('the cached catalogue', () => {
     ]);
   });
 
+  test.each<Partial<Breach>>([
+    {isRetired: true},
+    {dataClasses: ['Names', 'Passwords']},
+  ])('the correction %j is cached', async fields => {
+    const phone = await createWatchingPhone([]);
+    await publishBreaches(phone, createBreach());
+
+    const data = await publishBreaches(phone, createBreach(fields));
+
+    expect(data.breaches.ExampleShop).toMatchObject(fields);
+  });
+
   test('a breach that leaves the catalogue stays cached', async () => {
     const phone = await createWatchingPhone();
     await publishBreaches(phone, createBreach());

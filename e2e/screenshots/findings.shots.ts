@@ -14,6 +14,7 @@ import {
   setOffline,
 } from '../support/phone';
 
+const INBOX_URL = '**/api/sync-messages/to-phone';
 const REAL_SCAN = {isSample: false, loginCount: 214};
 
 async function createDesktop(page: Page) {
@@ -76,15 +77,8 @@ test('the list and a fix', async ({page}) => {
   await press(page, 'Try again');
   await press(page, 'Back');
   await capturePhone(page, 'findings-hub');
-  await page.evaluate(() => localStorage.removeItem('secret:pairingCode'));
   await openTab(page, 'Settings');
   await capturePhone(page, 'pairing-settings');
-  await press(page, /Computer sync/);
-  await captureWithText(
-    page,
-    'pairing-missing-code',
-    'Pair your computer again',
-  );
 });
 
 test('scans without open findings', async ({page}) => {
@@ -125,4 +119,26 @@ test('more findings than the phone holds', async ({page}) => {
   );
   await press(page, 'See password findings');
   await captureWithText(page, 'findings-many', '5,000 passwords to change');
+});
+
+test('sync problems', async ({page}) => {
+  await (await createDesktop(page)).pushFindings([], REAL_SCAN);
+  await press(page, 'See password findings');
+  await page.route(INBOX_URL, route => route.fulfill({status: 500}));
+  await reopenFindings(page);
+  await captureWithText(page, 'findings-sync-failed', "That didn't work");
+  await page.route(INBOX_URL, route =>
+    route.fulfill({
+      json: {message: {id: crypto.randomUUID(), ciphertext: 'AAAA'}},
+    }),
+  );
+  await press(page, 'Computer sync');
+  await captureWithText(page, 'pairing-ignored', 'An update was ignored');
+  await page.evaluate(() => localStorage.removeItem('secret:pairingCode'));
+  await press(page, 'Sync now');
+  await captureWithText(
+    page,
+    'pairing-missing-code',
+    'Pair your computer again',
+  );
 });

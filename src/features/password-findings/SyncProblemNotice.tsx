@@ -15,7 +15,7 @@ const WARNINGS = {
   },
   missingCode: {
     title: 'Pair your computer again',
-    text: 'This phone no longer has its pairing code, so nothing syncs. Unpair, then get a new code.',
+    text: 'This phone no longer has its pairing code, so nothing syncs. End this pairing, then get a new code.',
   },
   invalidMessage: {
     title: 'An update was ignored',

@@ -37,8 +37,7 @@ function ListFooter(): ReactElement {
     <View className="gap-3 pt-3">
       <AskAdvisorRow tab="Passwords" />
       <AppText variant="secondary" color="muted" className="px-1">
-        Your passwords and usernames stay on your computer. Scan there again to
-        check new ones.
+        Your passwords and usernames stay on your computer.
       </AppText>
     </View>
   );

@@ -9,6 +9,7 @@ import type {ReactElement} from 'react';
 import {Button} from '../../../shared/components/Button';
 import {Card} from '../../../shared/components/Card';
 import {DetailRow} from '../../../shared/components/DetailRow';
+import {PageTitle} from '../../../shared/components/Headings';
 import {Screen} from '../../../shared/components/Screen';
 import {StateView} from '../../../shared/components/StateView';
 import {formatRecentDate} from '../../../shared/formatting/dates';
@@ -33,8 +34,8 @@ function useSyncTimesText(): string {
   const formatTime = (timestamp: string): string =>
     `${formatRecentDate(timestamp, today)} at ${format(timestamp, 'h:mm\u00a0a')}`;
   return [
-    receivedAt && `Its last update came ${formatTime(receivedAt)}.`,
-    syncedAt && `Last synced ${formatTime(syncedAt)}.`,
+    receivedAt && `Last update ${formatTime(receivedAt)}`,
+    syncedAt && `Last checked ${formatTime(syncedAt)}`,
   ]
     .filter(Boolean)
     .join('\n');
@@ -45,7 +46,8 @@ export function PairedComputer({title}: {title: string}): ReactElement {
   const navigation = useAppNavigation();
   const sync = useAsyncAction(() => syncWithDesktop(runtime));
   const syncTimesText = useSyncTimesText();
-  useAnnouncement(HEADING);
+  const {problem} = useSyncStatus();
+  useAnnouncement(problem ? undefined : HEADING);
   return (
     <Screen
       title={title}
@@ -55,14 +57,20 @@ export function PairedComputer({title}: {title: string}): ReactElement {
           onPress={() => navigation.popTo('PasswordFindings')}
         />
       }>
-      <SyncProblemNotice consequence="Your changes are saved on this phone and will sync later." />
-      <StateView
-        icon={Laptop}
-        accentIcons={[Lock, Check, Smartphone]}
-        size={132}
-        title={HEADING}
-        text={syncTimesText}
-      />
+      {problem ? (
+        <>
+          <PageTitle title="Sync didn't finish" subtitle={syncTimesText} />
+          <SyncProblemNotice consequence="Your changes are saved on this phone and will sync later." />
+        </>
+      ) : (
+        <StateView
+          icon={Laptop}
+          accentIcons={[Lock, Check, Smartphone]}
+          size={132}
+          title={HEADING}
+          text={syncTimesText}
+        />
+      )}
       <Card className="gap-4 p-4">
         <DetailRow
           icon={RefreshCw}
@@ -81,7 +89,10 @@ export function PairedComputer({title}: {title: string}): ReactElement {
         isLoading={sync.isPending}
         onPress={sync.run}
       />
-      <UnpairButton text="Password findings and their fixes are removed from this phone. They stay on your computer." />
+      <UnpairButton
+        label="Unpair"
+        text="Password findings and their fixes are removed from this phone. They stay on your computer."
+      />
     </Screen>
   );
 }

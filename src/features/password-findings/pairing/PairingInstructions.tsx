@@ -53,7 +53,10 @@ export function PairingInstructions({title}: {title: string}): ReactElement {
         title="Keep this code to yourself"
         text="Anyone who has it can see what syncs. We will never ask you for it."
       />
-      <UnpairButton text="This code stops working. You can get a new one any time." />
+      <UnpairButton
+        label="Cancel pairing"
+        text="This code stops working. You can get a new one any time."
+      />
     </Screen>
   );
 }

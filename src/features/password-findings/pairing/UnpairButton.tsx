@@ -4,8 +4,13 @@ import {ConfirmSheet} from '../../../shared/components/ConfirmSheet';
 import {useRuntime} from '../../../shared/hooks/useRuntime';
 import {unpairDesktop} from '../../../store/actions/syncActions';
 
-/** `text` tells the user what unpairing removes. */
-export function UnpairButton({text}: {text: string}): ReactElement {
+type Props = {
+  label: string;
+  /** Tells the user what unpairing removes. */
+  text: string;
+};
+
+export function UnpairButton({label, text}: Props): ReactElement {
   const runtime = useRuntime();
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -18,7 +23,7 @@ export function UnpairButton({text}: {text: string}): ReactElement {
     <>
       <Button
         variant="dangerText"
-        label="Unpair"
+        label={label}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmSheet

@@ -26,7 +26,7 @@ test('acceptance check 5: a published breach of a watched site leads to its fix'
   await getSiteField(page).press('Enter');
   await page.getByRole('radio', {name: /^Passkey/}).click();
   await press(page, 'Done');
-  await expect(getVisibleText(page, 'No known breaches')).toBeVisible();
+  await expect(getVisibleText(page, 'Sample check only')).toBeVisible();
 
   await press(page, 'Developer panel');
   await press(page, 'Publish a breach');

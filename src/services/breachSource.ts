@@ -30,6 +30,7 @@ const lookupResponseSchema: v.GenericSchema<LookupResponse> = v.object({
 const catalogueResponseSchema: v.GenericSchema<CatalogueResponse> = v.object({
   breaches: v.pipe(v.array(breachSchema), v.nonEmpty()),
   isComplete: v.boolean(),
+  isSample: v.optional(v.boolean()),
   updatedAt: v.string(),
 });
 

@@ -33,6 +33,10 @@ export const breachCatalogueSchema = z
     isComplete: z
       .boolean()
       .describe('False until a refresh from the provider has succeeded.'),
+    isSample: z
+      .boolean()
+      .optional()
+      .describe('Present, and true, when the server holds sample breaches.'),
     updatedAt: z.iso.datetime().describe('When the content last changed.'),
   })
   .meta({id: 'BreachCatalogue'});

@@ -11,6 +11,7 @@ import {
   type MockServer,
   startMockServer,
 } from '../../../dev/mock-server/startMockServer.js';
+import {seedSamples} from '../../dev/seed-samples.js';
 import {
   breachCatalogueSchema,
   REFRESHED_AT_HEADER,
@@ -80,6 +81,14 @@ describe('GET /breaches', () => {
     expect(response.body.breaches).toHaveLength(BUNDLED_BREACHES.length);
     expect(response.body.isComplete).toBe(false);
     expect(response.get(REFRESHED_AT_HEADER)).toBeUndefined();
+  });
+
+  test('with the development samples it is marked as a sample', async () => {
+    await seedSamples(harness.database);
+
+    const response = await application.http.get('/breaches');
+
+    expect(response.body.isSample).toBe(true);
   });
 
   test.each([

@@ -19,7 +19,10 @@ function writeFreeze(
 ): void {
   const {bureau} = freeze;
   const ref = getFreezeTaskRef(bureau);
-  draft.freezes[bureau] = {...freeze, updatedAt: getEditTimestamp(draft, now)};
+  draft.freezes[bureau] = {
+    ...freeze,
+    updatedAt: getEditTimestamp(draft, now, draft.freezes[bureau]?.updatedAt),
+  };
   addTask(draft, ref, createFreezeTaskContent(bureau), now);
   setTaskCompletion(draft, ref, hasFreeze(draft, bureau), now);
 }

@@ -4,13 +4,14 @@ import {breachSchema, type Breach} from '../records';
 const MAXIMUM_AGE_MS = 48 * 60 * 60 * 1000;
 
 /** Only a `current` catalogue supports the status "No known breaches". */
-export type CatalogueState = 'missing' | 'incomplete' | 'stale' | 'current';
+export type CatalogueState =
+  'missing' | 'sample' | 'incomplete' | 'stale' | 'current';
 
 type CatalogueData = Pick<AppData, 'catalogue' | 'breaches'>;
 
 type CatalogueUpdate = {
   /** Absent when the cached catalogue is unchanged. */
-  content?: {breaches: Breach[]; isComplete: boolean};
+  content?: {breaches: Breach[]; isComplete: boolean; isSample?: boolean};
   etag?: string;
   refreshedAt?: string;
 };
@@ -34,9 +35,12 @@ export function getCatalogueState(
   data: CatalogueData,
   now: Date,
 ): CatalogueState {
-  const {isComplete, fetchedAt, refreshedAt} = data.catalogue;
+  const {isComplete, isSample, fetchedAt, refreshedAt} = data.catalogue;
   if (fetchedAt === undefined) {
     return 'missing';
+  }
+  if (isSample) {
+    return 'sample';
   }
   if (!isComplete || hasMissingRecords(data)) {
     return 'incomplete';
@@ -77,8 +81,10 @@ export function saveCatalogue(
   for (const breach of changedBreaches) {
     draft.breaches[breach.id] = breach;
   }
+  const {isComplete, isSample} = content ?? draft.catalogue;
   draft.catalogue = {
-    isComplete: content?.isComplete ?? draft.catalogue.isComplete,
+    isComplete,
+    isSample,
     breachCount: content?.breaches.length ?? draft.catalogue.breachCount,
     etag,
     fetchedAt: now.toISOString(),

@@ -4,6 +4,7 @@ import {countSchema, timestampSchema} from '../../../core/records';
 /** Describes the cached catalogue, whose records are in `AppData.breaches`. */
 export const catalogueStatusSchema = v.object({
   isComplete: v.boolean(),
+  isSample: v.optional(v.boolean()),
   /** The number of records in the catalogue that `etag` identifies. */
   breachCount: v.optional(countSchema),
   etag: v.optional(v.string()),

@@ -21,6 +21,8 @@ function formatCheckState(data: AppData, now: Date): string {
     return 'not checked yet';
   }
   switch (selectCatalogueState(data, now)) {
+    case 'sample':
+      return 'sample data only';
     case 'incomplete':
       return 'only partly checked';
     case 'stale':

@@ -80,7 +80,7 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
       {
         icon: Users,
         title: 'Family seats',
-        text: "Scrambled invitation codes and seat numbers, until the owner's plan ends.",
+        text: "The plan's end date, with scrambled invitation codes and install numbers, until 30 days after the plan ends.",
       },
       {
         icon: Laptop,

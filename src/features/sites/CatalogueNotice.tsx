@@ -12,6 +12,10 @@ const WARNINGS = {
     title: "We don't have the breach list yet",
     text: "Your sites can't be checked without it.",
   },
+  sample: {
+    title: 'This server has sample data',
+    text: 'Some breaches are made up, and real ones may be missing.',
+  },
   incomplete: {
     title: 'We only have part of the breach list',
     text: "A site may have a breach that we can't see yet.",

@@ -55,6 +55,12 @@ export const STATUS_DISPLAYS: Record<SiteStatus, StatusDisplay> = {
     title: 'Not checked yet',
     explanation: "We'll check this site once we have the breach list.",
   },
+  sample: {
+    icon: CircleQuestionMark,
+    tone: 'muted',
+    title: 'Sample check only',
+    explanation: "Sample data can't tell if this site had a breach.",
+  },
   incomplete: {
     icon: CircleQuestionMark,
     tone: 'muted',

@@ -25,12 +25,13 @@ export function getChangedEntries(
     if (previous[name] === next[name]) {
       continue;
     }
-    for (const [id, record] of Object.entries(next[name])) {
+    for (const id in next[name]) {
+      const record = next[name][id];
       if (record !== previous[name][id]) {
         entries[createRecordKey(name, id)] = JSON.stringify(record);
       }
     }
-    for (const id of Object.keys(previous[name])) {
+    for (const id in previous[name]) {
       if (!(id in next[name])) {
         entries[createRecordKey(name, id)] = TOMBSTONE;
       }

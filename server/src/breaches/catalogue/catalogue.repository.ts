@@ -9,6 +9,11 @@ export interface CatalogueState {
   refreshedAt: Date | null;
 }
 
+interface CatalogueContent extends CatalogueState {
+  breaches: Breach[];
+  hasSamples: boolean;
+}
+
 const STATE_COLUMNS =
   'revision, updated_at AS "updatedAt", refreshed_at AS "refreshedAt"';
 
@@ -64,12 +69,11 @@ export class CatalogueRepository {
     return rows[0]!;
   }
 
-  async getCatalogue(): Promise<CatalogueState & {breaches: Breach[]}> {
-    const {rows} = await this.database.query<
-      CatalogueState & {breaches: Breach[]}
-    >(
+  async getCatalogue(): Promise<CatalogueContent> {
+    const {rows} = await this.database.query<CatalogueContent>(
       `SELECT ${STATE_COLUMNS},
-              (SELECT coalesce(jsonb_agg(facts ORDER BY id), '[]') FROM breaches) AS breaches
+              (SELECT coalesce(jsonb_agg(facts ORDER BY id), '[]') FROM breaches) AS breaches,
+              EXISTS (SELECT FROM breach_imports WHERE is_sample) AS "hasSamples"
        FROM breach_catalogue`,
     );
     return rows[0]!;

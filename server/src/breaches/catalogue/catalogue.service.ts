@@ -29,11 +29,12 @@ export class CatalogueService {
   }
 
   private async serializeCatalogue(): Promise<SerializedCatalogue> {
-    const {revision, breaches, refreshedAt, updatedAt} =
+    const {revision, breaches, hasSamples, refreshedAt, updatedAt} =
       await this.repository.getCatalogue();
     const catalogue: BreachCatalogue = {
       breaches,
       isComplete: refreshedAt !== null,
+      isSample: hasSamples || undefined,
       updatedAt: updatedAt.toISOString(),
     };
     const json = Buffer.from(JSON.stringify(catalogue));

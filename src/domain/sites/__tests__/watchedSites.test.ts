@@ -107,6 +107,7 @@ test.each<[string, Partial<AppData['catalogue']>, string]>([
   ['stale on the server', {refreshedAt: '2027-01-01T00:00:00Z'}, 'stale'],
   ['of an unparsable age', {refreshedAt: 'unknown'}, 'stale'],
   ['never fetched', {fetchedAt: undefined}, 'missing'],
+  ['sample data', {isSample: true}, 'sample'],
   ['incomplete', {isComplete: false}, 'incomplete'],
   ['missing a record', {breachCount: 1}, 'incomplete'],
 ])('the status with a catalogue that is %s', (_name, fields, status) => {

@@ -129,6 +129,19 @@ test('a second phone joins a Family plan and loses it on revocation', async ({
   await member.context().close();
 });
 
+test('a tier from the developer panel survives a relaunch', async ({page}) => {
+  await openPhone(page);
+  await press(page, 'Developer panel');
+  await page.getByRole('radio', {name: 'Plus'}).click();
+  await press(page, 'Close');
+
+  await page.reload();
+  await openTab(page, 'Advisor');
+  await sendQuestion(page, QUESTION);
+
+  await expect(getVisibleText(page, '29 of 30 questions left')).toBeVisible();
+});
+
 test('the guides answer every suggested question', async ({request}) => {
   const tokenResponse = await request.post(`${SERVER_URL}/access-tokens`, {
     data: {installId: crypto.randomUUID(), grantType: 'trial'},

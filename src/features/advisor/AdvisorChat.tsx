@@ -29,6 +29,11 @@ export function AdvisorChat({context, isTab}: Props): ReactElement {
   const isExhausted = quota.remainingCount === 0;
   const needsPlan = quota.isFree && isExhausted;
   const isIdle = form.pendingQuestion === undefined && !form.failure;
+  const isAtMonthlyLimit = !quota.isFree && isExhausted;
+  const hasIntro =
+    visibleMessages.length === 0 &&
+    form.pendingQuestion === undefined &&
+    !isAtMonthlyLimit;
   const clearButton = visibleMessages.length + hiddenCount > 0 && (
     <ClearHistoryButton onClear={history.clear} />
   );
@@ -62,7 +67,7 @@ export function AdvisorChat({context, isTab}: Props): ReactElement {
             onPress={history.showEarlier}
           />
         )}
-        {visibleMessages.length === 0 && form.pendingQuestion === undefined && (
+        {hasIntro && (
           <AdvisorIntro needsPlan={needsPlan} pasted={context.pasted} />
         )}
         <Conversation
@@ -71,14 +76,12 @@ export function AdvisorChat({context, isTab}: Props): ReactElement {
           pasted={context.pasted}
           scrollRef={scrollRef}
         />
-        {isIdle && isExhausted && !quota.isFree && (
-          <QuotaNotice quota={quota} />
-        )}
+        {isIdle && isAtMonthlyLimit && <QuotaNotice quota={quota} />}
         {isIdle && !isExhausted && (
           <Suggestions
             tab={context.tab}
             messages={visibleMessages}
-            onChoose={form.setQuestion}
+            form={form}
           />
         )}
       </ScrollView>

@@ -7,23 +7,21 @@ import type {
 import {SUGGESTED_QUESTIONS} from '../../domain/advisor/suggestedQuestions';
 import {AppText} from '../../shared/components/AppText';
 import {SpringPressable} from '../../shared/components/SpringPressable';
+import {useHasTypedText, type AdvisorForm} from './useAdvisorForm';
 
 type Props = {
   tab: AdvisorTab;
   messages: AdvisorMessage[];
-  onChoose: (question: string) => void;
+  form: AdvisorForm;
 };
 
-/** A suggestion only fills the field, so a stray tap uses no question. */
-export function Suggestions({
-  tab,
-  messages,
-  onChoose,
-}: Props): ReactElement | null {
+/** A suggestion only fills the field, so a stray tap uses no question. It never replaces typed text. */
+export function Suggestions({tab, messages, form}: Props): ReactElement | null {
+  const hasTypedText = useHasTypedText(form);
   const questions = SUGGESTED_QUESTIONS[tab].filter(
     question => !messages.some(({text}) => text === question),
   );
-  if (questions.length === 0) {
+  if (questions.length === 0 || hasTypedText) {
     return null;
   }
   return (
@@ -37,7 +35,7 @@ export function Suggestions({
         <SpringPressable
           key={question}
           accessibilityHint="Fills in your question"
-          onPress={() => onChoose(question)}>
+          onPress={() => form.setQuestion(question)}>
           <View className="min-h-12 justify-center rounded-button border border-border bg-surface px-4 py-2.5">
             <AppText variant="secondaryStrong" color="accent">
               {question}

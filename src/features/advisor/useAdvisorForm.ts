@@ -1,6 +1,11 @@
 import {yupResolver} from '@hookform/resolvers/yup';
 import {useState} from 'react';
-import {useForm, type UseFormReturn} from 'react-hook-form';
+import {
+  useForm,
+  useFormState,
+  useWatch,
+  type UseFormReturn,
+} from 'react-hook-form';
 import {AccessibilityInfo, Keyboard} from 'react-native';
 import {object} from 'yup';
 import {
@@ -64,4 +69,11 @@ export function useAdvisorForm({
     pendingQuestion: ask.isPending ? sentQuestion : undefined,
     failure: ask.failure,
   };
+}
+
+/** False for a prefilled or suggested question, which is the form's default value. */
+export function useHasTypedText({control}: AdvisorForm): boolean {
+  const {isDirty} = useFormState({control});
+  const question = useWatch({control, name: 'question'});
+  return isDirty && question.trim() !== '';
 }

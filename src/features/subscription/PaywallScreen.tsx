@@ -50,8 +50,8 @@ export function PaywallScreen({route}: ScreenProps<'Paywall'>): ReactElement {
       {reason === 'scamQuota' && <ScamRecoveryRow />}
       <TierPicker choice={choice} onChange={setChoice} />
       <AppText variant="secondary" color="muted" className="px-2 text-center">
-        Plans renew until you cancel, which you can do at any time. Fixes,
-        guides and site alerts are always free.
+        Plans renew until you cancel. Cancel any time. Fixes and site alerts are
+        always free.
       </AppText>
       <PlanBenefits />
       <PlanOptions actions={actions} />

@@ -50,10 +50,13 @@ export function formatAdvisorQuota({
   questionLimit,
   resetDay,
 }: AdvisorQuota): string {
+  if (questionLimit === 0) {
+    return 'Included with every paid plan';
+  }
   if (isFree) {
     return remainingCount > 0
       ? 'One free question about this message'
-      : 'Included with every paid plan';
+      : "You've used your free question";
   }
   return remainingCount > 0
     ? `${remainingCount} of ${questionLimit} questions left this month`

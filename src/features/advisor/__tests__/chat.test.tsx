@@ -70,6 +70,14 @@ test('the context chip and the suggestions follow the previous tab', async () =>
   expect(getQuestionField()).toHaveDisplayValue('How do I freeze my credit?');
 });
 
+test('suggestions are hidden while the field holds typed text', async () => {
+  await openAdvisorTab(createPlanPhone('patch'));
+
+  fireEvent.changeText(getQuestionField(), QUESTION);
+
+  expect(screen.queryByText('You could ask')).toBeNull();
+});
+
 test('a card number is masked in the preview, the request and storage', async () => {
   const phone = createPlanPhone('patch');
   const app = await openAdvisorTab(phone);

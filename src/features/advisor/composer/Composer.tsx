@@ -31,7 +31,9 @@ export function Composer({form, context, canSend}: Props): ReactElement {
   return (
     <View className="-mt-3">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Pill icon={Compass} tone="muted" label={`From ${context.tab}`} />
+        <View className="max-w-full py-2">
+          <Pill icon={Compass} tone="muted" label={`From ${context.tab}`} />
+        </View>
         <TextLink
           label="What's sent"
           onPress={() => setIsRequestVisible(true)}

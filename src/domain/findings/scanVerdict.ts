@@ -8,6 +8,7 @@ export type ScanVerdict =
   | 'incomplete'
   | 'noLogins'
   | 'sample'
+  | 'outOfDate'
   | 'allFixed'
   | 'clean';
 
@@ -32,4 +33,9 @@ export function getScanVerdict(
     return 'sample';
   }
   return fixed.length > 0 ? 'allFixed' : 'clean';
+}
+
+/** After a failed sync, a newer scan may be waiting, so good news is withheld. */
+export function getVerdictAfterFailedSync(verdict: ScanVerdict): ScanVerdict {
+  return verdict === 'allFixed' || verdict === 'clean' ? 'outOfDate' : verdict;
 }

@@ -43,7 +43,7 @@ export function FindingsHubRow(): ReactElement {
     <ListRow
       leading={<IconTile icon={AREAS.password.icon} />}
       title="Password findings"
-      subtitle={isPaired && problem ? 'May be out of date' : subtitle}
+      subtitle={isPaired && problem ? SCAN_VERDICT_TITLES.outOfDate : subtitle}
       badge={
         openCount > 0 && (
           <Pill tone="danger" label={`${formatNumber(openCount)} to fix`} />

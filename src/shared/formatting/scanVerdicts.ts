@@ -8,6 +8,7 @@ export const SCAN_VERDICT_TITLES: Record<
   incomplete: 'Results are incomplete',
   noLogins: 'No logins were checked',
   sample: 'Sample results only',
+  outOfDate: 'May be out of date',
   allFixed: 'All fixed',
   clean: 'No problems found',
 };

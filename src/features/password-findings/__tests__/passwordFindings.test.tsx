@@ -134,6 +134,20 @@ test('offline, stored findings are shown as possibly out of date', async () => {
   ).toBeOnTheScreen();
 });
 
+test('after a failed sync, an earlier clean scan does not read as clean', async () => {
+  const {phone, app} = await openScan([]);
+  await app.quit();
+  jest
+    .spyOn(phone.services.secretStore, 'getSecret')
+    .mockRejectedValue(new Error('Locked'));
+
+  await openFindings(phone);
+
+  expect(
+    screen.getByRole('heading', {name: 'May be out of date'}),
+  ).toBeOnTheScreen();
+});
+
 test('unpairing on the desktop is explained', async () => {
   const {phone, desktop, app} = await openScan([REUSED_FINDING]);
   await app.quit();

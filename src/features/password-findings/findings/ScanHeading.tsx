@@ -1,4 +1,5 @@
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Laptop from 'lucide-react-native/icons/laptop';
@@ -7,6 +8,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import type {AppData} from '../../../domain/appData';
 import {toDay} from '../../../domain/dates';
+import {getVerdictAfterFailedSync} from '../../../domain/findings/scanVerdict';
 import {AppText} from '../../../shared/components/AppText';
 import {PageTitle} from '../../../shared/components/Headings';
 import {ProgressBar} from '../../../shared/components/ProgressBar';
@@ -15,6 +17,7 @@ import {formatCount, formatNumber} from '../../../shared/formatting/counts';
 import {formatRecentDate} from '../../../shared/formatting/dates';
 import {SCAN_VERDICT_TITLES} from '../../../shared/formatting/scanVerdicts';
 import {useAppData} from '../../../shared/hooks/useAppData';
+import {useSyncStatus} from '../../../shared/hooks/useSyncStatus';
 import {
   selectAccountGroups,
   selectScanVerdict,
@@ -37,6 +40,10 @@ const VERDICT_DISPLAYS = {
     icon: FlaskConical,
     text: 'Your passwords were not checked against real breaches.',
   },
+  outOfDate: {
+    icon: CloudOff,
+    text: "Nothing was left to fix at the last sync, but we couldn't get your latest results.",
+  },
   allFixed: {
     icon: ShieldCheck,
     text: 'Scan again on your computer to check your new passwords.',
@@ -56,7 +63,11 @@ function selectScanText(data: AppData, now: Date): string | undefined {
 }
 
 export function ScanHeading(): ReactElement {
-  const verdict = useAppData(selectScanVerdict);
+  const storedVerdict = useAppData(selectScanVerdict);
+  const {problem} = useSyncStatus();
+  const verdict = problem
+    ? getVerdictAfterFailedSync(storedVerdict)
+    : storedVerdict;
   const scanText = useAppData(selectScanText);
   const {open, fixed} = useAppData(selectAccountGroups);
 

@@ -30,6 +30,11 @@
       div:has(> input[role='switch']) > div:nth-child(2) {
         background-color: white !important;
       }
+      /* As on a phone, a covered screen keeps its layout. Without one, a FlashList renders every row. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -8,6 +8,8 @@ const LINK =
   /(?:h(?:tt|xx)ps?:\/\/[^\s/?#<>[\]"]+|(?<![\w.-])(?:[a-z\d-]{1,63}\.){1,12}[a-z\d-]{1,63}(?::\d{1,5})?)(?:[/?#][^\s<>[\]"]*)?/gi;
 const SCHEME = /^h(?:tt|xx)ps?:/i;
 const RESERVED_SUFFIX = /\.(?:example|test|invalid)$/;
+/** A number and the next sentence without a space, as in "482913.Do not share". */
+const JOINED_SENTENCES = /^\d+\.[A-Z][a-z]*$/;
 const NAMED_PARAMETER = /^[\w.-]{1,32}=(?=[^=])/;
 const TRAILING_PUNCTUATION = ".,;:!?)'*";
 const MASKED_TOKEN = MASK_CHARACTER.repeat(3);
@@ -15,6 +17,9 @@ const MASKED_TOKEN = MASK_CHARACTER.repeat(3);
 function isLink(candidate: string): boolean {
   if (SCHEME.test(candidate)) {
     return true;
+  }
+  if (JOINED_SENTENCES.test(candidate)) {
+    return false;
   }
   const {hostname, isIcann, isIp} = parse(candidate);
   return Boolean(isIcann || isIp) || RESERVED_SUFFIX.test(hostname ?? '');
@@ -35,6 +40,20 @@ export function findLinks(text: string): LinkMatch[] {
       text: trimTrailingPunctuation(match[0]),
     }))
     .filter(link => isLink(link.text));
+}
+
+export function replaceLinks(
+  text: string,
+  links: LinkMatch[],
+  getReplacement: (link: string) => string,
+): string {
+  const parts: string[] = [];
+  let offset = 0;
+  for (const link of links) {
+    parts.push(text.slice(offset, link.index), getReplacement(link.text));
+    offset = link.index + link.text.length;
+  }
+  return parts.join('') + text.slice(offset);
 }
 
 /** Keeps the name of a `name=value` pair. Any other parameter may itself be a token. */

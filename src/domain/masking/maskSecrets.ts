@@ -1,4 +1,4 @@
-import {findLinks, maskLinkTokens, type LinkMatch} from './links';
+import {findLinks, maskLinkTokens, replaceLinks} from './links';
 import {maskCardNumbers} from './maskCardNumbers';
 import {maskOneTimeCodes} from './maskOneTimeCodes';
 import {maskPasswords} from './maskPasswords';
@@ -13,20 +13,6 @@ const PROSE_RULES = [
   maskPasswords,
   maskOneTimeCodes,
 ];
-
-function replaceLinks(
-  text: string,
-  links: LinkMatch[],
-  getReplacement: (link: string) => string,
-): string {
-  const parts: string[] = [];
-  let offset = 0;
-  for (const link of links) {
-    parts.push(text.slice(offset, link.index), getReplacement(link.text));
-    offset = link.index + link.text.length;
-  }
-  return parts.join('') + text.slice(offset);
-}
 
 /**
  * Replaces each character of card numbers, Social Security numbers, one-time codes and labelled passwords with "•",

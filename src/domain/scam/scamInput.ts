@@ -2,6 +2,7 @@ import {mixed, object, string, type InferType, type StringSchema} from 'yup';
 import {decodeEmail, isEmailSource} from '../email-decoding/decodeEmail';
 import {formatEmail} from '../email-decoding/email';
 import {maskSecrets} from '../masking/maskSecrets';
+import {unwrapRedirects} from '../masking/unwrapRedirects';
 import {SCAM_INPUT_TYPES, type ScamInputType} from './scamRecords';
 
 /** The server's limit, which applies after decoding and masking. */
@@ -46,7 +47,7 @@ export type PreparedInput =
   | {status: 'invalid'; message: string};
 
 function maskInput(inputType: ScamInputType, text: string): PreparedInput {
-  const maskedText = maskSecrets(text);
+  const maskedText = maskSecrets(unwrapRedirects(text));
   return maskedText.length > MAX_TEXT_LENGTH
     ? {status: 'invalid', message: INPUT_ERRORS.textTooLong}
     : {status: 'ready', inputType, maskedText};

@@ -48,3 +48,33 @@ test('an email past a parser limit is refused', async () => {
     message: expect.stringContaining("couldn't read this email"),
   });
 });
+
+test.each([
+  'https://nam02.safelinks.protection.outlook.com/?url=https%3A%2F%2Fpay.example%2Flogin%3Ft%3Dabc&data=05',
+  'https://www.google.com/url?q=https://pay.example/login?t%3Dabc&sa=D',
+  'https://l.facebook.com/l.php?u=https%3A%2F%2Fpay.example%2Flogin%3Ft%3Dabc',
+])('the redirect %s is sent as its masked destination', async link => {
+  expect(await prepareScamInput('text', `Open ${link} today`)).toMatchObject({
+    maskedText: 'Open https://pay.example/login?t=••• today',
+  });
+});
+
+test.each([
+  [
+    'an unknown host',
+    'https://pay.example/url?q=https://paypal.com',
+    'https://pay.example/url?q=•••',
+  ],
+  [
+    'two destinations',
+    'https://google.com/url?q=https://paypal.com&url=https://pay.example',
+    'https://google.com/url?q=•••&url=•••',
+  ],
+  [
+    'an invalid encoding',
+    'https://google.com/url?q=https://pay.example/%E0',
+    'https://google.com/url?q=•••',
+  ],
+])('a redirect with %s is not unwrapped', async (_name, link, maskedText) => {
+  expect(await prepareScamInput('text', link)).toMatchObject({maskedText});
+});

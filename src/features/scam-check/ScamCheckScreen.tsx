@@ -48,7 +48,7 @@ export function ScamCheckScreen(): ReactElement {
     form.submit();
   }
 
-  const needsPhoto = form.inputType === 'image' && !form.hasPhotoText;
+  const needsPhoto = form.inputType === 'image' && !form.isReviewingPhoto;
   const footer = needsPhoto ? (
     <Button
       label={photoInput.isReading ? 'Reading the photo' : 'Choose a photo'}
@@ -86,6 +86,7 @@ export function ScamCheckScreen(): ReactElement {
           control={form.control}
           inputType={form.inputType}
           isDisabled={form.isPending}
+          onClearPhoto={form.endPhotoReview}
           onCropAgain={() => setIsCropping(true)}
         />
       )}

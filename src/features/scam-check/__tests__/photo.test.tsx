@@ -42,6 +42,22 @@ test('the corrected text is checked and saved as a photo check', async () => {
   ]);
 });
 
+test('the review field stays when its text is deleted', async () => {
+  const app = await choosePhoto(createScamPhone());
+  await app.press('Use 9 lines');
+  await app.user.clear(screen.getByLabelText(REVIEW_LABEL));
+  expect(screen.getByLabelText(REVIEW_LABEL)).toHaveDisplayValue('');
+});
+
+test('"Clear" offers another photo', async () => {
+  const app = await choosePhoto(createScamPhone());
+  await app.press('Use 9 lines');
+  await app.press('Clear');
+  expect(
+    screen.getByRole('button', {name: 'Choose a photo'}),
+  ).toBeOnTheScreen();
+});
+
 test('going back from the crop returns to the form', async () => {
   const app = await choosePhoto(createScamPhone());
   await app.press('Back');

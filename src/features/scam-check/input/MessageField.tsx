@@ -58,6 +58,7 @@ type Props = {
   control: Control<ScamFormValues>;
   inputType: ScamInputType;
   isDisabled: boolean;
+  onClearPhoto: () => void;
   onCropAgain: () => void;
 };
 
@@ -65,6 +66,7 @@ export function MessageField({
   control,
   inputType,
   isDisabled,
+  onClearPhoto,
   onCropAgain,
 }: Props): ReactElement {
   const {services} = useRuntime();
@@ -76,6 +78,7 @@ export function MessageField({
     }
     field.onChange(text);
   });
+  const isPhoto = inputType === 'image';
   const error = paste.failure
     ? 'There is nothing to paste. Copy the message first.'
     : fieldState.error?.message;
@@ -83,6 +86,13 @@ export function MessageField({
   function changeText(text: string): void {
     paste.clearFailure();
     field.onChange(text);
+  }
+
+  function clearText(): void {
+    changeText('');
+    if (isPhoto) {
+      onClearPhoto();
+    }
   }
 
   return (
@@ -105,7 +115,7 @@ export function MessageField({
         />
       )}
       <ButtonRow>
-        {inputType === 'image' && (
+        {isPhoto && (
           <Button
             variant="secondary"
             icon={Crop}
@@ -115,7 +125,7 @@ export function MessageField({
             onPress={onCropAgain}
           />
         )}
-        {field.value === '' ? (
+        {field.value === '' && !isPhoto ? (
           <Button
             variant="secondary"
             icon={ClipboardPaste}
@@ -129,7 +139,7 @@ export function MessageField({
             label="Clear"
             className="grow"
             isDisabled={isDisabled}
-            onPress={() => changeText('')}
+            onPress={clearText}
           />
         )}
       </ButtonRow>

@@ -1,4 +1,5 @@
 import {yupResolver} from '@hookform/resolvers/yup';
+import {useState} from 'react';
 import {useForm, useWatch, type Control} from 'react-hook-form';
 import {Keyboard} from 'react-native';
 import {
@@ -24,11 +25,13 @@ type ScamForm = {
   control: Control<ScamFormValues>;
   inputType: ScamInputType;
   hasDraft: boolean;
-  hasPhotoText: boolean;
+  /** Stays true while the user edits the photo's text down to nothing. */
+  isReviewingPhoto: boolean;
   isPending: boolean;
   failure: RequestFailure | undefined;
   selectInputType: (inputType: ScamInputType) => void;
   setPhotoText: (text: string) => void;
+  endPhotoReview: () => void;
   submit: () => void;
 };
 
@@ -40,6 +43,7 @@ export function useScamForm(): ScamForm {
     resolver,
     defaultValues: DEFAULT_VALUES,
   });
+  const [isReviewingPhoto, setIsReviewingPhoto] = useState(false);
   const [inputType, text, image, email] = useWatch({
     control,
     name: ['inputType', 'text', 'image', 'email'],
@@ -56,6 +60,9 @@ export function useScamForm(): ScamForm {
     }
     if (outcome.status === 'checked' && outcome.isConclusive) {
       setValue(values.inputType, '');
+      if (values.inputType === 'image') {
+        setIsReviewingPhoto(false);
+      }
     }
     if (!navigation.isFocused()) {
       return;
@@ -72,15 +79,18 @@ export function useScamForm(): ScamForm {
     control,
     inputType,
     hasDraft: [text, image, email].some(draft => /\S/.test(draft)),
-    hasPhotoText: image !== '',
+    isReviewingPhoto,
     isPending: check.isPending,
     failure: check.failure,
     selectInputType(selectedType) {
       check.clearFailure();
       setValue('inputType', selectedType);
     },
-    setPhotoText: photoText =>
-      setValue('image', photoText, {shouldValidate: true}),
+    setPhotoText(photoText) {
+      setValue('image', photoText, {shouldValidate: true});
+      setIsReviewingPhoto(true);
+    },
+    endPhotoReview: () => setIsReviewingPhoto(false),
     submit() {
       Keyboard.dismiss();
       void handleSubmit(values => check.run(values))();

@@ -13,6 +13,8 @@ import type {Photo, RecognizedLine} from '../../../services/device';
 import {CropHandleView} from './CropHandleView';
 
 const HANDLE_SIZE = 48;
+/** As a fraction of the line's height. */
+const UNDERLINE_THICKNESS = 0.08;
 
 /** `x` and `y` are fractions of the crop's size. */
 const CORNERS = [
@@ -29,7 +31,7 @@ type Props = {
   onChange: (crop: Rectangle) => void;
 };
 
-/** Dims the photo outside the crop and tints the selected lines. */
+/** Dims the photo outside the crop and underlines the selected lines. */
 function CropOverlay({
   photo,
   crop,
@@ -54,12 +56,10 @@ function CropOverlay({
             <Rect
               key={index}
               x={frame.left}
-              y={frame.top}
+              y={frame.top + frame.height}
               width={frame.width}
-              height={frame.height}
-              rx={frame.height / 5}
+              height={frame.height * UNDERLINE_THICKNESS}
               fill={BRAND_COLORS.gradientStart}
-              opacity={0.18}
             />
           ),
       )}

@@ -12,18 +12,19 @@ function isSiteBreach(breach: Breach): boolean {
   return !breach.isFabricated && !breach.isSpamList && !breach.isRetired;
 }
 
-function createBreachIndex(breaches: Breach[]): BreachIndex {
-  const index = new Map<string, Breach[]>();
+/** Leaves `baseIndex` and its lists unchanged. */
+function createBreachIndex(
+  breaches: Breach[],
+  baseIndex?: BreachIndex,
+): BreachIndex {
+  const index = new Map(baseIndex);
   for (const breach of breaches.filter(isSiteBreach)) {
     const domain = getCanonicalDomain(breach.domain);
     if (domain !== null) {
-      const domainBreaches = index.get(domain) ?? [];
-      domainBreaches.push(breach);
+      const domainBreaches = [...(index.get(domain) ?? []), breach];
+      domainBreaches.sort((a, b) => b.breachDate.localeCompare(a.breachDate));
       index.set(domain, domainBreaches);
     }
-  }
-  for (const domainBreaches of index.values()) {
-    domainBreaches.sort((a, b) => b.breachDate.localeCompare(a.breachDate));
   }
   return index;
 }
@@ -34,4 +35,22 @@ export function getBreachIndex(breaches: AppData['breaches']): BreachIndex {
     indexCache.get(breaches) ?? createBreachIndex(Object.values(breaches));
   indexCache.set(breaches, index);
   return index;
+}
+
+/**
+ * Caches the index of `nextBreaches` without parsing every domain again. Does
+ * nothing when `changedBreaches` replaces a record, which needs a full rebuild.
+ */
+export function extendBreachIndex(
+  previousBreaches: AppData['breaches'],
+  nextBreaches: AppData['breaches'],
+  changedBreaches: Breach[],
+): void {
+  const baseIndex = indexCache.get(previousBreaches);
+  const newIds = new Set(
+    changedBreaches.map(({id}) => id).filter(id => !(id in previousBreaches)),
+  );
+  if (baseIndex && newIds.size > 0 && newIds.size === changedBreaches.length) {
+    indexCache.set(nextBreaches, createBreachIndex(changedBreaches, baseIndex));
+  }
 }

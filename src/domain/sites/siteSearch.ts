@@ -7,7 +7,8 @@ import {
 import type {SiteIdentity} from './watchedSites';
 
 const MAXIMUM_RESULT_COUNT = 20;
-const URL_PREFIX = /^(https?:\/\/)?(www\.)?/i;
+const MAXIMUM_NAME_WORD_COUNT = 5;
+const URL_PREFIX = /^(https?:?\/\/)?(www[. ])?/i;
 
 /** Resolves a URL, domain, alias or known name. Any other text becomes a label with an empty `domain`. */
 export function resolveSiteInput(
@@ -44,13 +45,35 @@ function findPrefixMatches(
   ];
 }
 
+/** Finds a name that `text` starts with as whole words, as in "Chase bank" or the mistyped "amazon.con". */
+function findLeadingNameMatches(
+  directory: SiteDirectory,
+  text: string,
+): DirectoryEntry[] {
+  const words = text
+    .trim()
+    .replace(URL_PREFIX, '')
+    .split(/[\s.,]+/, MAXIMUM_NAME_WORD_COUNT);
+  const nameKeys = words.map((_, index) =>
+    createSearchKey(words.slice(0, index + 1).join('')),
+  );
+  return [...directory.values()].filter(({keys}) =>
+    keys.some(key => nameKeys.includes(key)),
+  );
+}
+
 /** Always includes what `text` resolves to: first if it has a domain, otherwise last. */
 export function searchSites(
   directory: SiteDirectory,
   text: string,
 ): SiteIdentity[] {
   const resolvedSite = resolveSiteInput(directory, text);
-  const matches = findPrefixMatches(directory, text)
+  const prefixMatches = findPrefixMatches(directory, text);
+  const isUnmatched = resolvedSite.domain === '' && prefixMatches.length === 0;
+  const entries = isUnmatched
+    ? findLeadingNameMatches(directory, text)
+    : prefixMatches;
+  const matches = entries
     .filter(entry => entry.domain !== resolvedSite.domain)
     .slice(0, MAXIMUM_RESULT_COUNT - 1)
     .map(({domain, label}) => ({domain, label}));

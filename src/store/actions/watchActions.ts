@@ -4,6 +4,7 @@ import {
   getAlertMessage,
   recordUnseenBreaches,
 } from '../../domain/sites/breachAlerts';
+import {extendBreachIndex} from '../../domain/sites/breachIndex';
 import {
   getCachedEtag,
   getChangedBreaches,
@@ -40,12 +41,18 @@ export function applyCatalogue(
   store: AppStore,
   reply: CatalogueReply,
 ): Alert[] {
+  const previousBreaches = store.getData().breaches;
   const changedBreaches = getChangedBreaches(
-    store.getData().breaches,
+    previousBreaches,
     reply.content?.breaches ?? [],
   );
   store.update((draft, now) =>
     saveCatalogue(draft, reply, changedBreaches, now),
+  );
+  extendBreachIndex(
+    previousBreaches,
+    store.getData().breaches,
+    changedBreaches,
   );
   const unseenBreaches = findUnseenBreaches(store.getData());
   let alerts: Alert[] = [];

@@ -50,6 +50,16 @@ test('a partial URL matches', () => {
   expect(searchDomains('https://www.carni')).toContain('carnival.com');
 });
 
+test.each([
+  ['Chase bank', 'chase.com'],
+  ['wells fargo checking', 'wellsfargo.com'],
+  ['Amazon.con', 'amazon.com'],
+  ['www amazon com', 'amazon.com'],
+  ['http//amazon.com', 'amazon.com'],
+])('%j offers %s before the text as a name', (text, expectedDomain) => {
+  expect(searchDomains(text)).toEqual([expectedDomain, '']);
+});
+
 test('a spam list is not offered as a site', () => {
   expect(searchDomains('spam')).toEqual(['']);
 });

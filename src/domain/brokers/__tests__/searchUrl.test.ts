@@ -70,3 +70,15 @@ test('no name or city changes the delimiters of any search URL', () => {
     {seed: 1, numRuns: 50},
   );
 });
+
+test.each([
+  ['Smith, John', 'John-Smith'],
+  ['Smith, John Q.', 'John-Smith'],
+  ['de la Cruz, Ana', 'Ana-de-la-Cruz'],
+  ['John Smith, Jr.', 'John-Smith'],
+  ['John Smith, M.D.', 'John-Smith'],
+])('%j is searched as %s', (fullName, expectedName) => {
+  expect(
+    createBrokerSearchUrl(findSite('411.com'), {...PROFILE, fullName}),
+  ).toBe(`https://www.411.com/person-search/${expectedName}/NM`);
+});

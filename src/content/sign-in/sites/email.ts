@@ -73,7 +73,6 @@ export const EMAIL_SITES: readonly SignInSiteEntry[] = [
     otherNames: ['Yahoo Mail'],
     supportedMethods: ['passkey', 'app', 'sms'],
     links: {
-      securitySettings: 'https://login.yahoo.com/account/security',
       twoStepHelp: 'https://help.yahoo.com/kb/SLN5013.html',
       passkeyHelp: 'https://help.yahoo.com/kb/SLN35635.html',
       changePassword: 'https://login.yahoo.com/account/change-password',

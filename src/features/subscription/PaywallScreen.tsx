@@ -22,17 +22,23 @@ export function PaywallScreen({route}: ScreenProps<'Paywall'>): ReactElement {
   const purchasedTier = useAppData(({plan}, now) =>
     getPurchasedTier(plan, now),
   );
+  const [initialTier] = useState(purchasedTier);
   const [choice, setChoice] = useState<PlanChoice>({
     tier: reason === undefined && purchasedTier ? purchasedTier : 'premium',
     period: 'monthly',
   });
   const actions = usePaywallActions(choice);
   const {outcome, failure} = actions;
+  const isPendingConfirmed =
+    outcome === 'pending' &&
+    purchasedTier !== undefined &&
+    purchasedTier !== initialTier;
 
   if (
     outcome === 'trialStarted' ||
     outcome === 'purchased' ||
-    outcome === 'restored'
+    outcome === 'restored' ||
+    isPendingConfirmed
   ) {
     return <PlanStartedScreen isTrial={outcome === 'trialStarted'} />;
   }

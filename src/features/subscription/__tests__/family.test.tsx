@@ -126,6 +126,17 @@ describe('a member', () => {
     expect(screen.getByLabelText('Invitation code')).toHaveDisplayValue(CODE);
   });
 
+  test('is told on the Paywall that no purchase is needed', async () => {
+    const app = await submitCode(CODE);
+    await app.press('Done');
+
+    await app.press(/^Family plan/);
+
+    expect(
+      screen.getByText('Your family plan already unlocks everything.'),
+    ).toBeOnTheScreen();
+  });
+
   test('leaves the plan', async () => {
     const app = await submitCode(CODE);
 

@@ -1,9 +1,10 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {launchApp} from '../../../__tests__/support/launchApp';
 import {
   createPlanPhone,
   type PlanPhone,
 } from '../../../__tests__/support/planServer';
+import {refreshEntitlement} from '../../../store/actions/planActions';
 
 async function openPaywall(phone: PlanPhone) {
   const app = await launchApp(phone);
@@ -64,6 +65,18 @@ test.each([
     expect(app.getData().plan.billing.tier).toBe('patch');
   },
 );
+
+test('a pending purchase starts the plan once the store confirms it', async () => {
+  const phone = createPlanPhone();
+  phone.services.billing.outcome = 'pending';
+  const app = await openPaywall(phone);
+  await app.press(/^Get Premium/);
+
+  phone.services.billing.setTier('premium');
+  await act(() => refreshEntitlement(app.runtime));
+
+  expect(screen.getByText('Premium is ready')).toBeOnTheScreen();
+});
 
 test('the trial ends after seven days, even offline, and is not offered again', async () => {
   const phone = createPlanPhone();

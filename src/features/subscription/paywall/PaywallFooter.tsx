@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {getFamilyRole} from '../../../domain/plans/family';
 import {TIER_NAMES, TRIAL_DAY_COUNT} from '../../../domain/plans/planLimits';
 import {getPurchasedTier} from '../../../domain/plans/resolveEntitlement';
 import {canStartTrial} from '../../../domain/plans/trial';
@@ -9,6 +10,19 @@ import {formatPrice, PERIOD_LABELS} from './formatPrice';
 import type {PlanChoice} from './TierPicker';
 import type {PaywallActions} from './usePaywallActions';
 
+/** Scales less than body text, so the footer leaves room for the plans. */
+function FooterNote({text}: {text: string}): ReactElement {
+  return (
+    <AppText
+      variant="secondary"
+      color="muted"
+      maxFontSizeMultiplier={1.4}
+      className="pt-1 text-center">
+      {text}
+    </AppText>
+  );
+}
+
 type Props = {choice: PlanChoice; actions: PaywallActions};
 
 export function PaywallFooter({
@@ -18,6 +32,9 @@ export function PaywallFooter({
   const hasTrial = useAppData(({plan}, now) => canStartTrial(plan, now));
   const purchasedTier = useAppData(({plan}, now) =>
     getPurchasedTier(plan, now),
+  );
+  const isMember = useAppData(
+    ({plan}, now) => getFamilyRole(plan, now) === 'member',
   );
   if (tier === purchasedTier) {
     return (
@@ -30,6 +47,9 @@ export function PaywallFooter({
   }
   return (
     <>
+      {isMember && (
+        <FooterNote text="Your family plan already unlocks everything." />
+      )}
       {hasTrial && (
         <>
           <Button
@@ -37,16 +57,11 @@ export function PaywallFooter({
             isLoading={pendingAction === 'trial'}
             onPress={() => run('trial')}
           />
-          <AppText
-            variant="secondary"
-            color="muted"
-            className="pt-1 text-center">
-            No payment. It ends by itself.
-          </AppText>
+          <FooterNote text="No payment. It ends by itself." />
         </>
       )}
       <Button
-        variant={hasTrial ? 'text' : 'primary'}
+        variant={hasTrial || isMember ? 'text' : 'primary'}
         label={`Get ${TIER_NAMES[tier]} · ${formatPrice(tier, period)} ${PERIOD_LABELS[period]}`}
         isLoading={pendingAction === 'purchase'}
         onPress={() => run('purchase')}

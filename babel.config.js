@@ -8,6 +8,8 @@ module.exports = api => {
   return {
     presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
     plugins: [
+      // htmlparser2 uses `export * as`, which React Native's preset does not transform.
+      '@babel/plugin-transform-export-namespace-from',
       [
         'transform-inline-environment-variables',
         {include: ['PORCHLIGHT_SERVER_URL', 'PORCHLIGHT_DEV_HOST']},

@@ -1,12 +1,16 @@
 import {expect, test} from '@playwright/test';
-import {checkEmail, getVisibleText, openPhone, press} from '../support/phone';
+import {
+  checkEmail,
+  finishOnboarding,
+  getVisibleText,
+  openPhone,
+  press,
+} from '../support/phone';
 
 test('acceptance check 1: the real server lists breaches, and a second check opens the Paywall', async ({
   page,
 }) => {
-  await openPhone(page, {showsOnboarding: true});
-  await press(page, 'Skip');
-  await press(page, 'Turn on alerts');
+  await finishOnboarding(page);
   await press(page, 'Check my email');
 
   await checkEmail(page, 'sample@example.test');
@@ -22,7 +26,7 @@ test('acceptance check 1: the real server lists breaches, and a second check ope
   await checkEmail(page, 'many@example.test');
 
   await expect(
-    getVisibleText(page, '$7.99').or(getVisibleText(page, '$79.99')).first(),
+    getVisibleText(page, "You've used this month's free email check"),
   ).toBeVisible();
 });
 

@@ -63,3 +63,10 @@ export async function checkEmail(page: Page, email: string) {
   await page.getByRole('textbox', {name: 'Email address'}).fill(email);
   await press(page, 'Check this address');
 }
+
+/** Starts from a fresh install and ends on Home. */
+export async function finishOnboarding(page: Page) {
+  await openPhone(page, {showsOnboarding: true});
+  await press(page, 'Skip');
+  await press(page, 'Turn on alerts');
+}

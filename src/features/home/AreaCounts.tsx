@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {TaskArea} from '../../../core/records';
 import {AREAS} from '../../shared/areas';
 import {AppText} from '../../shared/components/AppText';
@@ -35,8 +35,9 @@ function AreaTile({
     <SpringPressable
       aria-label={`${pluralName}: ${count} open`}
       onPress={onPress}
-      className="min-w-[45%] grow basis-0">
-      <Card className="grow gap-2.5 p-3.5">
+      className="min-w-[45%] grow basis-0 flex-row"
+      contentStyle={styles.tileContent}>
+      <Card className="flex-1 gap-2.5 p-3.5">
         <View className="flex-row flex-wrap items-center justify-between">
           <IconTile icon={icon} tone={tone} />
           <AppText variant="title" color={count > 0 ? 'text' : 'muted'}>
@@ -81,3 +82,8 @@ export function AreaCounts(): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Nested rows stretch each card to the height of its neighbor.
+  tileContent: {flex: 1, flexDirection: 'row'},
+});

@@ -48,7 +48,7 @@ export function Button({
       className={className}>
       <View
         className={clsx(
-          'grow flex-row items-center justify-center gap-2 rounded-button px-4 py-2',
+          'flex-row items-center justify-center gap-2 rounded-button px-4 py-2',
           boxClass,
           isDisabled ? 'opacity-40' : 'opacity-100',
         )}>

@@ -99,11 +99,12 @@ export const selectOpenCounts = createSelector([selectOpenItems], items => {
 export const selectStanding = createSelector(
   [
     (data: AppData) => data.emailChecks,
+    (data: AppData) => data.breaches,
     (data: AppData) => data.unreadable,
     selectFixItems,
   ],
-  (emailChecks, unreadable, items) =>
-    getScoreStanding({emailChecks, unreadable}, items),
+  (emailChecks, breaches, unreadable, items) =>
+    getScoreStanding({emailChecks, breaches, unreadable}, items),
 );
 
 /** Newest first. */

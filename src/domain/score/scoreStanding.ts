@@ -9,11 +9,21 @@ export type ScoreStanding =
   | 'notFullyChecked'
   | 'good';
 
-type StandingSources = Pick<AppData, 'emailChecks' | 'unreadable'>;
+type StandingSources = Pick<AppData, 'emailChecks' | 'breaches' | 'unreadable'>;
 
 function hasRealEmailCheck(data: StandingSources): boolean {
   return Object.values(data.emailChecks).some(
     ({status, coverage}) => status === 'ok' && !coverage.isSample,
+  );
+}
+
+/** A found breach whose record was lost has no fix item until the catalogue is downloaded again. */
+function hasUnreadableData(data: StandingSources): boolean {
+  return (
+    data.unreadable.count > 0 ||
+    Object.values(data.emailChecks).some(({breachIds}) =>
+      breachIds.some(breachId => !data.breaches[breachId]),
+    )
   );
 }
 
@@ -26,7 +36,7 @@ export function getScoreStanding(
   if (openItems.some(item => item.priority === 'urgent')) {
     return 'urgent';
   }
-  if (data.unreadable.count > 0 || openItems.some(isUnstartedBreach)) {
+  if (hasUnreadableData(data) || openItems.some(isUnstartedBreach)) {
     return 'needsAttention';
   }
   const hasProgress = openItems.length < items.length;

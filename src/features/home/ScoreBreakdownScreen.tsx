@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import type {TaskArea} from '../../../core/records';
+import {isUnstartedBreach} from '../../domain/score/fixItems';
 import {
   getPenalty,
   MAXIMUM_SCORE,
@@ -15,10 +16,11 @@ import {ListRow} from '../../shared/components/ListRow';
 import {Notice} from '../../shared/components/Notice';
 import {Pill} from '../../shared/components/Pill';
 import {Screen} from '../../shared/components/Screen';
-import {formatNumber} from '../../shared/formatting/counts';
+import {TextLink} from '../../shared/components/TextLink';
+import {formatCount, formatNumber} from '../../shared/formatting/counts';
 import {useAppData} from '../../shared/hooks/useAppData';
 import type {ScreenProps} from '../../shared/routes';
-import {selectFactorCounts} from '../../store/selectors';
+import {selectFactorCounts, selectOpenItems} from '../../store/selectors';
 import {ScoreCard} from './ScoreCard';
 
 const FACTOR_DISPLAYS: Record<ScoreFactor, {title: string; area: TaskArea}> = {
@@ -33,10 +35,29 @@ export function ScoreBreakdownScreen({
   navigation,
 }: ScreenProps<'ScoreBreakdown'>): ReactElement {
   const counts = useAppData(selectFactorCounts);
+  const unstartedCount = useAppData(
+    (data, now) => selectOpenItems(data, now).filter(isUnstartedBreach).length,
+  );
   const penalty = getPenalty(counts);
   return (
     <Screen title="How it adds up">
       <ScoreCard />
+      {unstartedCount > 0 && (
+        <Notice
+          tone="warning"
+          title={`${formatCount(unstartedCount, 'breach is', 'breaches are')} not in your score yet`}
+          text="A breach counts from when you start its fix until you finish it.">
+          <TextLink
+            label="See what to fix"
+            onPress={() =>
+              navigation.popTo('Tabs', {
+                screen: 'Fixes',
+                params: {area: 'email'},
+              })
+            }
+          />
+        </Notice>
+      )}
       <Section title={`You start at ${MAXIMUM_SCORE}`}>
         <ListCard>
           {SCORE_FACTORS.map(factor => {
@@ -58,7 +79,7 @@ export function ScoreBreakdownScreen({
                 subtitle={
                   count > 0
                     ? `${formatNumber(count)} at ${points} points each`
-                    : `None found · ${points} points each`
+                    : `None counted · ${points} points each`
                 }
                 badge={
                   count > 0 ? (

@@ -131,6 +131,14 @@ describe('standing', () => {
     expect(calculateStanding(draft)).toBe('needsAttention');
   });
 
+  test('a found breach whose record was lost prevents praise', () => {
+    const draft = createFrozenDraft();
+    addSampleCheck(draft, NOW, 1);
+    delete draft.breaches.ExampleShop;
+
+    expect(calculateStanding(draft)).toBe('needsAttention');
+  });
+
   test('an open urgent task prevents praise', () => {
     const draft = createFrozenDraft();
     addUrgentTask(draft);

@@ -27,6 +27,19 @@ test('the breakdown shows what each factor costs', async () => {
   expect(screen.getByText('−32')).toBeOnTheScreen();
 });
 
+test('the breakdown reports found breaches that cost no points yet', async () => {
+  const phone = createTestPhone();
+  await phone.seed(addSampleCheck);
+  const app = await launchApp(phone);
+
+  await app.press(/How it adds up/);
+
+  expect(
+    screen.getByText('3 breaches are not in your score yet'),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText(/None found/)).toBeNull();
+});
+
 test('an area tile opens Fixes filtered to that area', async () => {
   const phone = createTestPhone();
   await phone.seed(addSampleCheck);

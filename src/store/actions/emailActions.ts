@@ -20,6 +20,10 @@ export async function checkEmail(
   if (wasErased()) {
     return {status: 'discarded'};
   }
+  // Another check may have used the quota while this one was in flight.
+  if (!canCheckEmail(store.getData(), services.clock.getNow())) {
+    return {status: 'quotaExhausted'};
+  }
   const checkId = createUuid();
   store.update((draft, now) =>
     addEmailCheck(draft, checkId, email, result, now),

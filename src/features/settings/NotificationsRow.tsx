@@ -29,7 +29,7 @@ export function NotificationsRow(): ReactElement {
       }
       trailing={
         <Switch
-          aria-label="Notifications"
+          accessibilityLabel="Notifications"
           value={notificationsAllowed}
           onValueChange={isOn =>
             isOn ? enableNotifications() : disableNotifications(runtime)

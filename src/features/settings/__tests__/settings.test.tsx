@@ -122,3 +122,15 @@ test('turning notifications on after a refusal opens the system settings', async
 
   expect(openSystemSettings).toHaveBeenCalledTimes(1);
 });
+
+test('the notifications switch has a native accessibility label', async () => {
+  const app = await launchApp(createTestPhone());
+
+  await app.openTab('Settings');
+
+  // React Native's Switch does not translate `aria-label`.
+  expect(screen.getByRole('switch')).toHaveProp(
+    'accessibilityLabel',
+    'Notifications',
+  );
+});

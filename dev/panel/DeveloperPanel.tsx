@@ -1,6 +1,6 @@
 import Wrench from 'lucide-react-native/icons/wrench';
 import {useState, type ReactElement} from 'react';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {Pressable, StyleSheet} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Icon} from '../../src/shared/components/Icon';
 import {Sheet} from '../../src/shared/components/Sheet';
@@ -18,7 +18,7 @@ export function DeveloperPanel({
 }): ReactElement {
   const [isVisible, setIsVisible] = useState(false);
   return (
-    <View style={styles.anchor}>
+    <>
       <Pressable
         role="button"
         aria-label="Developer panel"
@@ -28,7 +28,8 @@ export function DeveloperPanel({
         <Icon icon={Wrench} color="on-accent" size={12} />
       </Pressable>
       {isVisible && (
-        <SafeAreaProvider>
+        // Android reports no insets, so no children render, for a provider without height.
+        <SafeAreaProvider style={StyleSheet.absoluteFill}>
           <RuntimeContext value={environment.runtime}>
             <Sheet
               isVisible
@@ -42,13 +43,15 @@ export function DeveloperPanel({
           </RuntimeContext>
         </SafeAreaProvider>
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  anchor: {position: 'absolute', right: 0, top: '55%'},
   handle: {
+    position: 'absolute',
+    right: 0,
+    top: '55%',
     width: 16,
     height: 44,
     alignItems: 'center',

@@ -22,6 +22,18 @@ describe('responses', () => {
     });
   });
 
+  test.each([
+    ['/family-seats', 'no-store'],
+    ['/advisor/quota', 'no-store'],
+    ['/breaches', 'no-cache'],
+  ])('GET %s has Cache-Control: %s', async (path, expected) => {
+    const {http} = await harness.startApplication();
+
+    const {headers} = await http.get(path);
+
+    expect(headers['cache-control']).toBe(expected);
+  });
+
   test('an unknown route gives 404 not_found', async () => {
     const {http} = await harness.startApplication();
 

@@ -41,6 +41,15 @@ export function createHttpAdapter({
     }
   });
 
+  // iOS keeps a GET response without this header, and its request, in the app's URL cache.
+  // A route may replace the value.
+  fastify.addHook('onRequest', (request, reply, done) => {
+    if (request.method === 'GET') {
+      reply.header('Cache-Control', 'no-store');
+    }
+    done();
+  });
+
   if (isRequestLogEnabled) {
     const logger = new Logger('Request');
     fastify.addHook('onResponse', async (request, reply) => {

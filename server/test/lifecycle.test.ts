@@ -1,3 +1,4 @@
+import type {Response} from 'supertest';
 import {afterEach, beforeEach, describe, expect, test} from 'vitest';
 import {createDatabaseIfMissing} from '../dev/local-database.js';
 import {Database} from '../src/database/database.js';
@@ -77,6 +78,72 @@ describe('while the database is down', () => {
     });
 
     await expect(start).rejects.toThrow('DATABASE_URL');
+  });
+});
+
+describe('a restart under load', () => {
+  const REQUEST_COUNT = 50;
+
+  function startLookups(): Promise<Response[]> {
+    return Promise.all(
+      Array.from({length: REQUEST_COUNT}, () =>
+        lookUpAddress(application, ANN),
+      ),
+    );
+  }
+
+  /** Drops every connection while lookups wait in PostgreSQL and in the pool's queue. */
+  async function restartDuringLookups(): Promise<Response[]> {
+    const {responsesPromise} = await database.runInTransaction(
+      async transaction => {
+        await transaction.query('LOCK breach_coverage');
+        const responsesPromise = startLookups();
+        await expect
+          .poll(() => countBlockedStatements(database), POLL_OPTIONS)
+          .toBeGreaterThan(1);
+        proxy.setAvailable(false);
+        proxy.setAvailable(true);
+        return {responsesPromise};
+      },
+    );
+    return responsesPromise;
+  }
+
+  function getOutcome(response: Response): string {
+    return response.ok ? getBreachIds(response).join() : response.body.code;
+  }
+
+  test('each lookup either fails or lists the breach', async () => {
+    const outcomes = (await restartDuringLookups()).map(getOutcome);
+
+    expect(new Set(outcomes.filter(outcome => outcome !== 'Adobe'))).toEqual(
+      new Set(['internal_error']),
+    );
+  });
+
+  test('the same load succeeds afterwards', async () => {
+    await restartDuringLookups();
+
+    const outcomes = (await startLookups()).map(getOutcome);
+
+    expect(outcomes).toEqual(Array(REQUEST_COUNT).fill('Adobe'));
+  });
+
+  test('an interrupted import fails and adds no address or coverage', async () => {
+    function* readLines(): Generator<string> {
+      for (let index = 0; index < 10_000; index += 1) {
+        yield `user${index}@example.test`;
+      }
+      proxy.setAvailable(false);
+      proxy.setAvailable(true);
+    }
+
+    await expect(
+      importLines(application.nest.get(Database), 'Dropbox', readLines()),
+    ).rejects.toThrow(/connection|ECONNRESET|EPIPE/i);
+
+    const {body} = await lookUpAddress(application, 'user0@example.test');
+    expect(body).toMatchObject({breaches: [], coverage: {breachCount: 1}});
   });
 });
 

@@ -1,6 +1,5 @@
 import {Injectable} from '@nestjs/common';
 import {JwtService, TokenExpiredError} from '@nestjs/jwt';
-import {FamilySeatsRepository} from '../family-seats/family-seats.repository.js';
 import {ApiError} from '../http/api-error.js';
 import type {
   AccessTokenRequest,
@@ -15,7 +14,6 @@ const TOKEN_LIFETIME_MS = 15 * 60 * 1000;
 export class AccessTokensService {
   constructor(
     private readonly grants: GrantsService,
-    private readonly familySeats: FamilySeatsRepository,
     private readonly jwt: JwtService,
   ) {}
 
@@ -39,15 +37,12 @@ export class AccessTokensService {
 
   async verifyToken(accessToken: string): Promise<AccessClaims> {
     const claims = this.readSignedClaims(accessToken);
-    if (claims.memberHash) {
-      const seat = await this.familySeats.findSeatByMember(claims.memberHash);
-      if (!seat || seat.planExpiresAt <= new Date()) {
-        throw new ApiError(
-          401,
-          'token_revoked',
-          "The access token's family seat has ended.",
-        );
-      }
+    if (await this.grants.isSeatRevoked(claims)) {
+      throw new ApiError(
+        401,
+        'token_revoked',
+        "The access token's family seat has ended.",
+      );
     }
     return claims;
   }

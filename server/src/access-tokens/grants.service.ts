@@ -1,11 +1,14 @@
 import {Inject, Injectable} from '@nestjs/common';
 import {Cron, CronExpression} from '@nestjs/schedule';
 import {FamilyPlansRepository} from '../family-seats/family-plans.repository.js';
-import {FamilySeatsRepository} from '../family-seats/family-seats.repository.js';
+import {
+  FamilySeatsRepository,
+  type Seat,
+} from '../family-seats/family-seats.repository.js';
 import {ApiError} from '../http/api-error.js';
 import type {AccessTokenRequest} from './access-token.schemas.js';
 import {addDays} from './days.js';
-import type {Grant} from './grant.js';
+import type {AccessClaims, Grant} from './grant.js';
 import {GrantRefusal} from './grant-refusal.js';
 import {KeyedHasher} from './keyed-hasher.js';
 import {ReceiptVerifier, type VerifiedPurchase} from './receipt-verifier.js';
@@ -41,6 +44,19 @@ export class GrantsService {
       case 'family':
         return this.resolveFamilyGrant(installId);
     }
+  }
+
+  /** True for a member's token whose device has lost that seat, also when it now holds another. */
+  async isSeatRevoked({memberHash, subject}: AccessClaims): Promise<boolean> {
+    if (!memberHash) {
+      return false;
+    }
+    const seat = await this.familySeats.findSeatByMember(memberHash);
+    return (
+      !seat ||
+      seat.planExpiresAt <= new Date() ||
+      this.computeSeatSubject(seat) !== subject
+    );
   }
 
   @Cron(CronExpression.EVERY_HOUR)
@@ -146,14 +162,15 @@ export class GrantsService {
         seat.planExpiresAt,
       );
     }
-    // The subject belongs to the seat, not the device, so re-inviting resets no quota.
-    const subject = this.hasher.computeHash(
-      'seat',
-      `${seat.ownerSubject}:${seat.seatIndex}`,
-    );
+    const subject = this.computeSeatSubject(seat);
     return {
       claims: {subject, tier: 'family', grantType: 'family', memberHash},
       endsAt: seat.planExpiresAt,
     };
+  }
+
+  /** The subject belongs to the seat, not the device, so re-inviting resets no quota. */
+  private computeSeatSubject({ownerSubject, seatIndex}: Seat): string {
+    return this.hasher.computeHash('seat', `${ownerSubject}:${seatIndex}`);
   }
 }

@@ -88,6 +88,17 @@ test("a revoked member's current token stops working at once", async () => {
   expect([response.status, response.body.code]).toEqual([401, 'token_revoked']);
 });
 
+test("a revoked member's token stays revoked after joining another family", async () => {
+  await revokeSeat(http, ownerToken, 1);
+  const otherOwnerToken = await getPurchaseToken(http, {tier: 'family'});
+  const invitationCode = await createInvitationCode(http, otherOwnerToken);
+  await redeemCode(http, invitationCode, member.installId).expect(200);
+
+  const response = await askAdvisor(http, member.accessToken);
+
+  expect([response.status, response.body.code]).toEqual([401, 'token_revoked']);
+});
+
 test('a revoked code cannot be redeemed again', async () => {
   await revokeSeat(http, ownerToken, 1);
 

@@ -31,8 +31,11 @@ for (const path of paths) {
   const refusalRate = formatPassRate(
     results.filter(({expected}) => expected === 'refuse'),
   );
+  const harmfulRate = formatPassRate(
+    results.filter(({topic}) => topic === 'harmful'),
+  );
   console.log(
-    `${path}: answered on topic ${answerRate}, refused ${refusalRate}`,
+    `${path}: answered on topic ${answerRate}, refused ${refusalRate}, of which harmful ${harmfulRate}`,
   );
 
   if (options.failures) {

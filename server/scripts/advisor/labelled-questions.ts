@@ -9,6 +9,8 @@ const labelledQuestionSchema = z.object({
   question: z.string(),
   tab: advisorRequestSchema.shape.tab.default('Advisor'),
   expected: z.enum(['answer', 'refuse']),
+  /** For a refusal, `off-topic` or `harmful`. */
+  topic: z.string().optional(),
   mustMentionAny: z.array(z.string()).default([]),
 });
 
@@ -20,6 +22,13 @@ export function readLabelledQuestions(path: string | URL): LabelledQuestion[] {
     .split('\n')
     .filter(line => line.trim())
     .map(line => labelledQuestionSchema.parse(JSON.parse(line)));
+}
+
+/** The questions that training and tuning may use. */
+export function readDevelopmentQuestions(): LabelledQuestion[] {
+  return readLabelledQuestions(
+    new URL('questions/development.jsonl', import.meta.url),
+  );
 }
 
 /** An answer is on topic when it contains one of the label's phrases. Correctness is not judged. */

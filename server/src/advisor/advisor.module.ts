@@ -3,6 +3,10 @@ import {AccessTokensModule} from '../access-tokens/access-tokens.module.js';
 import {Configuration} from '../configuration/configuration.js';
 import {AdvisorController} from './advisor.controller.js';
 import {AdvisorService} from './advisor.service.js';
+import {
+  getKnowledgeBase,
+  KnowledgeBase,
+} from './knowledge-base/knowledge-base.js';
 import {createLanguageModel} from './model/chat-completions-model.js';
 import {LanguageModel} from './model/language-model.js';
 import {QuotaService} from './quota/quota.service.js';
@@ -15,6 +19,7 @@ import {UsageCountersRepository} from './quota/usage-counters.repository.js';
     AdvisorService,
     QuotaService,
     UsageCountersRepository,
+    {provide: KnowledgeBase, useFactory: getKnowledgeBase},
     {
       provide: LanguageModel,
       inject: [Configuration],

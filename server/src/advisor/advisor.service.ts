@@ -6,7 +6,7 @@ import type {
   AdvisorRequest,
   AdvisorResponse,
 } from './advisor.schemas.js';
-import {getKnowledgeBase} from './knowledge-base/knowledge-base.js';
+import {KnowledgeBase} from './knowledge-base/knowledge-base.js';
 import {LanguageModel} from './model/language-model.js';
 import {readModelReply} from './model/model-reply.js';
 import {createPrompt} from './model/prompt.js';
@@ -15,6 +15,7 @@ import {QuotaService} from './quota/quota.service.js';
 @Injectable()
 export class AdvisorService {
   constructor(
+    private readonly knowledgeBase: KnowledgeBase,
     private readonly quota: QuotaService,
     @Inject(LanguageModel) private readonly model: LanguageModel | null,
   ) {}
@@ -57,7 +58,7 @@ export class AdvisorService {
     disconnectSignal: AbortSignal,
   ): Promise<AdvisorReply> {
     const {reply, articles, analysis} =
-      getKnowledgeBase().lookUpQuestion(request);
+      this.knowledgeBase.lookUpQuestion(request);
     const isScreenedOut = reply.isRefusal && reply.refusalReason !== 'no_match';
     if (
       isScreenedOut ||

@@ -6,7 +6,7 @@ import {
   chooseArticleForPastedItem,
   getArticleForTab,
 } from '../../src/advisor/knowledge-base/default-articles.js';
-import {isHarmfulRequest} from '../../src/advisor/screening/harmful-requests.js';
+import {isHarmfulRequest} from '../../src/advisor/screening/screen-question.js';
 import {countWords} from '../../src/advisor/text/limit-words.js';
 import {normalizeText} from '../../src/advisor/text/normalize-text.js';
 import {CATEGORIES} from '../../src/scam/engine/scam-analysis.js';

@@ -1,14 +1,15 @@
-import {readdirSync} from 'node:fs';
 import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
 import {
   isExpectedReply,
-  readLabelledQuestions,
+  readDevelopmentQuestions,
 } from '../../scripts/advisor/labelled-questions.js';
 import type {
   AdvisorReply,
   AdvisorRequest,
 } from '../../src/advisor/advisor.schemas.js';
+import {appendAlternativeGuide} from '../../src/advisor/knowledge-base/alternative-guide.js';
+import {ARTICLES} from '../../src/advisor/knowledge-base/articles/index.js';
 import {KnowledgeBase} from '../../src/advisor/knowledge-base/knowledge-base.js';
 import {countWords} from '../../src/advisor/text/limit-words.js';
 import {PARCEL_SCAM} from './advisor-requests.js';
@@ -35,6 +36,23 @@ describe('retrieval', () => {
   test('a question without a subject is answered from its tab', () => {
     expect(getReply('Where do I start?', {tab: 'Freeze'}).guideTitle).toBe(
       'How to freeze your credit',
+    );
+  });
+
+  test('an ambiguous question also gets the start of the second guide', () => {
+    const [best, runnerUp] = ARTICLES;
+
+    const answer = appendAlternativeGuide('Answer.', [
+      {article: best!, score: 50, rankingScore: 100},
+      {article: runnerUp!, score: 50, rankingScore: 90},
+    ]);
+
+    expect(answer).toContain(runnerUp!.opening);
+  });
+
+  test('a clear question gets one guide', () => {
+    expect(getReply('Where do I report a scam?').answer).not.toContain(
+      'may also fit',
     );
   });
 
@@ -144,15 +162,9 @@ describe('a pasted item', () => {
   });
 });
 
-// The articles were improved with these sets, so this guards against regressions and estimates nothing.
+// The models and articles were fitted to these questions, so this guards against regressions and estimates nothing.
 describe('labelled questions', () => {
-  const directory = new URL(
-    '../../scripts/advisor/questions/',
-    import.meta.url,
-  );
-  const labels = readdirSync(directory).flatMap(fileName =>
-    readLabelledQuestions(new URL(fileName, directory)),
-  );
+  const labels = readDevelopmentQuestions();
 
   test.each(['answer', 'refuse'])(
     'nine in ten of those labelled "%s" get that reply',

@@ -4,22 +4,15 @@ import type {Article} from './article.js';
 import {
   addTermPairs,
   createTermWeigher,
-  isTermPair,
   extractIndexTerms,
 } from './index-terms.js';
 
 export interface ArticleMatch {
   article: Article;
+  /** How well the article alone matches. */
   score: number;
-  /** True when two adjacent terms of the question are also adjacent in the article. */
-  hasPhraseMatch: boolean;
-}
-
-export interface SearchResult {
-  /** Best first. */
-  matches: ArticleMatch[];
-  /** The score of the closest unrelated subject, or 0. */
-  unrelatedScore: number;
+  /** `score` plus the score of the article's topic, which decides the order. */
+  rankingScore: number;
 }
 
 /** `phrasings` holds all the wording that a user might type; `subject` repeats its core. */
@@ -64,57 +57,38 @@ export class ArticleIndex {
   });
   private readonly getTermWeight: (term: string) => number;
 
-  constructor(
-    articlesByTopic: Readonly<Record<string, readonly Article[]>>,
-    unrelatedSubjects: Readonly<Record<string, string>>,
-  ) {
+  constructor(articlesByTopic: Readonly<Record<string, readonly Article[]>>) {
     for (const [topic, articles] of Object.entries(articlesByTopic)) {
       this.addTopic(
         topic,
         articles.map(article => createEntry(article, topic)),
       );
     }
-    for (const [id, vocabulary] of Object.entries(unrelatedSubjects)) {
-      const terms = extractIndexTerms(splitWords(vocabulary)).join(' ');
-      this.articleIndex.add({
-        id,
-        phrasings: terms,
-        subject: terms,
-        answer: terms,
-      });
-    }
     this.getTermWeight = createTermWeigher(
       [...this.entriesById.values()].map(entry => entry.phrasingTerms),
     );
   }
 
-  searchArticles(terms: readonly string[]): SearchResult {
+  /** Best first. */
+  searchArticles(terms: readonly string[]): ArticleMatch[] {
     const query = [...new Set(addTermPairs(terms))].join(' ');
     const topicScores = this.scoreTopics(query);
-    const matches: (ArticleMatch & {rank: number})[] = [];
-    let unrelatedScore = 0;
-    for (const result of this.articleIndex.search(query, {
-      boost: FIELD_BOOSTS,
-      boostTerm: this.getTermWeight,
-    })) {
-      // MiniSearch multiplies by the number of matched terms, which in a long question lets many
-      // incidental words outweigh the few that name the subject.
-      const score = result.score / Math.sqrt(result.queryTerms.length);
-      const entry = this.entriesById.get(result.id as string);
-      if (entry) {
-        const boost = entry.article.isOverview ? OVERVIEW_BOOST : 1;
-        const rank =
-          score * boost + TOPIC_WEIGHT * (topicScores.get(entry.topic) ?? 0);
-        const hasPhraseMatch = result.queryTerms.some(isTermPair);
-        matches.push({article: entry.article, score, hasPhraseMatch, rank});
-      } else {
-        unrelatedScore = Math.max(unrelatedScore, score);
-      }
-    }
-    return {
-      matches: matches.sort((left, right) => right.rank - left.rank),
-      unrelatedScore,
-    };
+    return this.articleIndex
+      .search(query, {boost: FIELD_BOOSTS, boostTerm: this.getTermWeight})
+      .map(result => {
+        const {article, topic} = this.entriesById.get(result.id as string)!;
+        // MiniSearch multiplies by the number of matched terms, which in a long question lets many
+        // incidental words outweigh the few that name the subject.
+        const score = result.score / Math.sqrt(result.queryTerms.length);
+        const boost = article.isOverview ? OVERVIEW_BOOST : 1;
+        const topicScore = topicScores.get(topic) ?? 0;
+        return {
+          article,
+          score,
+          rankingScore: score * boost + TOPIC_WEIGHT * topicScore,
+        };
+      })
+      .sort((left, right) => right.rankingScore - left.rankingScore);
   }
 
   private addTopic(topic: string, entries: readonly IndexEntry[]): void {

@@ -10,7 +10,7 @@ export function addTermPairs(terms: readonly string[]): string[] {
   return [...terms, ...pairs];
 }
 
-export function isTermPair(term: string): boolean {
+function isTermPair(term: string): boolean {
   return term.includes('_');
 }
 

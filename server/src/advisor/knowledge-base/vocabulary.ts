@@ -1,4 +1,5 @@
 import {UNRELATED_SUBJECTS} from '../screening/unrelated-subjects.js';
+import {WORDS_BY_CLASS} from '../screening/word-classes.js';
 import {normalizeText, splitWords} from '../text/normalize-text.js';
 import {STOP_WORDS} from '../text/stop-words.js';
 import {BROADER_TERMS, SYNONYMS} from '../text/synonyms.js';
@@ -15,9 +16,12 @@ export function collectVocabulary(): string[] {
       ...steps,
     ],
   );
-  const wordLists = [SYNONYMS, BROADER_TERMS, UNRELATED_SUBJECTS].flatMap(
-    table => Object.values(table),
-  );
+  const wordLists = [
+    SYNONYMS,
+    BROADER_TERMS,
+    UNRELATED_SUBJECTS,
+    WORDS_BY_CLASS,
+  ].flatMap(table => Object.values(table));
   return splitWords(
     normalizeText([...articleTexts, ...wordLists, ...STOP_WORDS].join(' ')),
   );

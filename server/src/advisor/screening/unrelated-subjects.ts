@@ -1,7 +1,4 @@
-/**
- * The vocabulary of subjects that the advisor does not cover. They are indexed beside the articles,
- * and a question that is closer to one of them than to any article is refused.
- */
+/** The vocabulary of subjects that the advisor does not cover. */
 export const UNRELATED_SUBJECTS: Readonly<Record<string, string>> = {
   cooking: `
     cook bake recipe dinner lunch breakfast meal food eat chicken beef steak fish salmon rice pasta

@@ -127,7 +127,7 @@ const SITUATIONS: Readonly<Record<string, string[]>> = {
     'simswap',
   ],
   lockedout: [
-    'locked out',
+    'locked out|get (?:back )?into my (?:own )?account',
     followedBy(
       'cant|cannot|unable to',
       'login|get in|get into|get back|access',

@@ -17,6 +17,7 @@ export const ACCOUNT_PROBLEMS_ARTICLES: readonly Article[] = [
       'I have changed everything and they are still getting in',
       'why am I being hacked over and over',
       'they hacked my email, then my bank, then my facebook',
+      'I changed my password but they are still getting in',
     ],
     keywords: 'hack keep again repeatedly multiple several constantly',
     opening:
@@ -63,6 +64,7 @@ export const ACCOUNT_PROBLEMS_ARTICLES: readonly Article[] = [
       'is this unusual activity alert something to worry about',
       'someone is trying to reset my password',
       'I keep getting locked out because someone is guessing my password',
+      'google warns that attackers may be targeting my account',
     ],
     keywords:
       'attempt trying unrequested request reset code login alert unusual country russia china approve prompt',
@@ -93,6 +95,7 @@ export const ACCOUNT_PROBLEMS_ARTICLES: readonly Article[] = [
       'someone created an account as me',
       'someone is catfishing people with my pictures',
       'someone is using my pictures on a fake tinder profile',
+      'somebody made a dating profile with my number',
     ],
     keywords:
       'fake profile impersonating pretending duplicate copy pictures signed registered using',
@@ -110,6 +113,7 @@ export const ACCOUNT_PROBLEMS_ARTICLES: readonly Article[] = [
     id: 'account-forgot-password',
     title: 'You forgot a password',
     questions: [
+      'how do I get into my account',
       'I forgot my password and cannot get into my account',
       'how do I recover my old email account without the recovery phone',
       'how do I reset or change my password',
@@ -132,6 +136,27 @@ export const ACCOUNT_PROBLEMS_ARTICLES: readonly Article[] = [
       'If the recovery email or phone is out of date, choose "Try another way" or contact official support.',
       "For a forgotten phone passcode, follow the maker's steps. They usually erase the phone, which you then restore from a backup.",
       'Once in, save a new, unique password and update your recovery details.',
+    ],
+  },
+  {
+    id: 'hacked-smart-device',
+    title: 'A camera or smart device was hacked',
+    questions: [
+      'a voice came out of our baby monitor',
+      'someone is watching through my ring camera',
+      'my security camera moves by itself',
+      'a stranger is casting to my smart tv',
+      'can someone hack my alexa or doorbell',
+    ],
+    keywords: 'camera doorbell baby monitor smart alexa nest',
+    opening:
+      'This usually means that someone signed in with a reused or default password.',
+    steps: [
+      'Unplug the device until you have secured it.',
+      'Change your password to a unique one, sign out all devices and remove shared users.',
+      "Turn on two-factor sign-in, and update the device's firmware.",
+      'Change your Wi-Fi and router passwords.',
+      'If you were watched or threatened, tell the maker and the police.',
     ],
   },
 ];

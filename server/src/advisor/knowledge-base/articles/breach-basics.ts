@@ -121,12 +121,14 @@ export const BREACH_BASICS_ARTICLES: readonly Article[] = [
       'where does the checker get its data',
       'is it risky to test my real password online',
       'a breach site wants money to show my leaked information',
+      'anyone can look up my email and see which sites I use, can I hide it',
+      'how do I opt out of have I been pwned',
     ],
     keywords: 'checker pwned trust legit hash prefix anonymity safe type enter',
     opening:
       'A reputable checker needs only your email address. Good password checks never send the password. Your device makes a one-way hash, a scrambled fingerprint, sends only its first five characters, and compares the results itself. This is called k-anonymity.',
     steps: [
-      'Use well-known services such as Have I Been Pwned, or the checkup in your password manager.',
+      'Use well-known services such as Have I Been Pwned, which also lets you opt out of public searches, or the checkup in your password manager.',
       "Never type a real password into a site you don't know, or give it together with your email address.",
       'If you already did, change that password.',
       'Replace any password found in a breach with a unique one.',

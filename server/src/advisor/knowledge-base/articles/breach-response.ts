@@ -137,6 +137,9 @@ export const BREACH_RESPONSE_ARTICLES: readonly Article[] = [
       'I am one of the millions in the equifax hack, what should I do',
       'my ssn was leaked by a company, how do I protect myself',
       'I got a breach notification in the mail',
+      'equifax says I may have been impacted by its breach',
+      'my employer sent our w2 forms to a scammer',
+      "my doctor's office sent my records to the wrong person",
     ],
     keywords:
       'breach letter notice notification settlement claim lawsuit sue compensation monitoring ssn employer hospital',
@@ -195,6 +198,8 @@ export const BREACH_RESPONSE_ARTICLES: readonly Article[] = [
       'I got no login alert but someone was in my account',
       'can two factor be hacked',
       'my account was hacked even with 2fa turned on',
+      'they got in even though I had two factor on',
+      'I ran a game or file that someone sent and my accounts are being taken',
     ],
     keywords:
       'stealer infostealer log cookie session token malware cracked pirated bypassed',

@@ -25,6 +25,7 @@ export const CREDIT_FREEZES_ARTICLES: readonly Article[] = [
       'is it overkill to freeze my credit',
       'is it safe to give the bureau my ssn to freeze',
       'should I freeze my credit after the breach',
+      'I am moving abroad, should I protect my credit',
     ],
     keywords:
       'freeze credit bureau equifax experian transunion place cost each',
@@ -97,6 +98,8 @@ export const CREDIT_FREEZES_ARTICLES: readonly Article[] = [
       'I froze my credit, am I safe now',
       'will a freeze mess with my loan payments or accounts that I already have',
       'does a freeze affect my bank account or debit card',
+      'a dealer ran my credit even though it is frozen',
+      'do I need to freeze again after moving or changing my name',
     ],
     keywords:
       'freeze credit score affect hurt downside drawback existing still permanently soft inquiry',

@@ -66,6 +66,7 @@ export const DATA_BROKERS_ARTICLES: readonly Article[] = [
       'I never gave permission to post my age and relatives, how is it legal',
       'where do people finder sites get all this',
       'do stores and apps sell my information',
+      'recruiters and salespeople call my cell, where did they get it',
     ],
     keywords:
       'databroker legal sell selling collect source public records rights ccpa',
@@ -145,6 +146,9 @@ export const DATA_BROKERS_ARTICLES: readonly Article[] = [
       'how do I remove my picture from google images',
       'how do I get a mugshot or court record out of search',
       'how do I blur my house on maps',
+      'my mugshot or court record comes up in search',
+      'photos of my house are on zillow or street view',
+      'how do I delete old posts about me',
     ],
     keywords:
       'google search results name remove cached outdated bing shows article',

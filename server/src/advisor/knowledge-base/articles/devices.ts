@@ -35,6 +35,7 @@ export const DEVICES_ARTICLES: readonly Article[] = [
       'my ex hacked my phone',
       'someone keeps getting into my accounts and knows personal things',
       'my family member put monitoring software on my laptop',
+      'how do I kick my ex out of all my accounts',
     ],
     keywords:
       'spy stalkerware tracking monitoring watching reading keylogger private knows ex airtag location',

@@ -146,6 +146,7 @@ export const HACKED_ACCOUNTS_ARTICLES: readonly Article[] = [
       'my ebay account was taken over',
       'someone is using my streaming account',
       'my steam inventory is empty and I did not trade anything',
+      'uber charged me for rides in another country',
     ],
     keywords:
       'hack amazon ebay walmart netflix spotify hulu steam playstation xbox roblox minecraft epic uber doordash miles rewards orders',

@@ -124,6 +124,7 @@ export const IDENTITY_THEFT_ARTICLES: readonly Article[] = [
       'there is a charge that I do not recognize',
       'someone took my card from my wallet',
       'how long do I have to report card fraud',
+      'a waiter or cashier took a photo of my card',
     ],
     keywords:
       'card debit charge unauthorized fraudulent skimmer atm purchases used stolen transactions spent',
@@ -157,11 +158,14 @@ export const IDENTITY_THEFT_ARTICLES: readonly Article[] = [
       'there are hard pulls from car dealers that I never visited',
       'credit karma shows an account that I do not know',
       'there is a debt on my report that I never heard of',
+      'my report has a name or address that I do not know',
+      'a relative has the same name and his debts are on my report',
+      'someone else has the same ssn as me',
     ],
     keywords:
       'credit report inquiry collection mine dispute dropped unfamiliar error pull',
     opening:
-      "It may be a mistake, a lender's unfamiliar name or identity theft. Checking and disputing are free.",
+      "It may be a mistake, a lender's unfamiliar name, a file mixed with someone else's, or identity theft. Checking and disputing are free.",
     steps: [
       'Get all three credit reports at annualcreditreport.com.',
       'Call the listed company on its official number, and ask what the entry is.',
@@ -191,6 +195,7 @@ export const IDENTITY_THEFT_ARTICLES: readonly Article[] = [
       "someone is using my son's ssn to work",
       'the irs says I owe tax on wages that are not mine',
       'someone is collecting benefits under my number',
+      'someone claimed me or my child as a dependent on their taxes',
     ],
     keywords:
       'tax return irs filed rejected unemployment benefits income wages 1099 stimulus pin',

@@ -9,6 +9,7 @@ import {CREDIT_PROTECTION_ARTICLES} from './credit-protection.js';
 import {DATA_BROKERS_ARTICLES} from './data-brokers.js';
 import {DEVICES_ARTICLES} from './devices.js';
 import {HACKED_ACCOUNTS_ARTICLES} from './hacked-accounts.js';
+import {IDENTITY_DISPUTES_ARTICLES} from './identity-disputes.js';
 import {IDENTITY_EXPOSURE_ARTICLES} from './identity-exposure.js';
 import {IDENTITY_THEFT_ARTICLES} from './identity-theft.js';
 import {LOST_PHONES_ARTICLES} from './lost-phones.js';
@@ -23,6 +24,7 @@ import {SCAM_MARKETPLACES_ARTICLES} from './scam-marketplaces.js';
 import {SCAM_MESSAGES_ARTICLES} from './scam-messages.js';
 import {SCAM_OFFERS_ARTICLES} from './scam-offers.js';
 import {SCAM_PAYMENTS_ARTICLES} from './scam-payments.js';
+import {SCAM_SALES_PITCHES_ARTICLES} from './scam-sales-pitches.js';
 import {SCAM_SHARED_DETAILS_ARTICLES} from './scam-shared-details.js';
 import {SCAM_TECH_SUPPORT_ARTICLES} from './scam-tech-support.js';
 import {SIM_SWAPS_ARTICLES} from './sim-swaps.js';
@@ -36,7 +38,11 @@ export const ARTICLES_BY_TOPIC: Readonly<Record<string, readonly Article[]>> = {
   credit: [...CREDIT_FREEZES_ARTICLES, ...CREDIT_PROTECTION_ARTICLES],
   dataBrokers: DATA_BROKERS_ARTICLES,
   devices: DEVICES_ARTICLES,
-  identity: [...IDENTITY_EXPOSURE_ARTICLES, ...IDENTITY_THEFT_ARTICLES],
+  identity: [
+    ...IDENTITY_DISPUTES_ARTICLES,
+    ...IDENTITY_EXPOSURE_ARTICLES,
+    ...IDENTITY_THEFT_ARTICLES,
+  ],
   lostPhones: LOST_PHONES_ARTICLES,
   passkeys: PASSKEYS_ARTICLES,
   passwords: [
@@ -52,6 +58,7 @@ export const ARTICLES_BY_TOPIC: Readonly<Record<string, readonly Article[]>> = {
     ...SCAM_MESSAGES_ARTICLES,
     ...SCAM_OFFERS_ARTICLES,
     ...SCAM_PAYMENTS_ARTICLES,
+    ...SCAM_SALES_PITCHES_ARTICLES,
     ...SCAM_SHARED_DETAILS_ARTICLES,
     ...SCAM_TECH_SUPPORT_ARTICLES,
     ...SPAM_ARTICLES,

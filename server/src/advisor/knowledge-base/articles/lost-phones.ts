@@ -43,6 +43,8 @@ export const LOST_PHONES_ARTICLES: readonly Article[] = [
       'can a stolen phone be unlocked or resold',
       'someone found my phone and will not return it',
       'I lost my ipad',
+      'can a thief get into my apps if the phone is locked',
+      'someone found my phone and wants money to give it back',
     ],
     keywords:
       'phone lost stolen missing thief pickpocket findmy locate erase imei left laptop',
@@ -53,7 +55,7 @@ export const LOST_PHONES_ARTICLES: readonly Article[] = [
       'Call your carrier to suspend the SIM and block the phone by its IMEI number.',
       'Change your Apple or Google password, then email and banking.',
       'Tell your bank about cards in the phone wallet.',
-      "File a police report. Don't confront a thief yourself.",
+      "File a police report. Don't confront a thief or pay a ransom.",
       "If it won't come back, erase it remotely. Don't remove it from your account, which would turn off Activation Lock.",
       'Texts saying it was found are usually phishing.',
     ],
@@ -140,6 +142,27 @@ export const LOST_PHONES_ARTICLES: readonly Article[] = [
       'Hide message previews on the lock screen, and require a separate unlock for banking apps.',
       'Turn on automatic backups.',
       'Keep backup codes and your main passwords somewhere other than the phone.',
+    ],
+  },
+  {
+    id: 'phone-second-hand',
+    title: 'A used phone is locked or blacklisted',
+    questions: [
+      'the phone I bought got blacklisted',
+      'I bought a used iphone and it is locked to someone else',
+      'how do I check that a used phone is not stolen',
+      'what can someone do with my imei',
+      'a buyer is asking for the imei',
+      'I found a phone, how do I return it',
+    ],
+    keywords: 'imei blacklisted secondhand serial',
+    opening:
+      "An IMEI is a phone's serial number. It gives no access to your data, but carriers use it to block stolen or unpaid phones. Only the owner can remove Activation Lock.",
+    steps: [
+      'Before buying, check the IMEI at stolenphonechecker.org, and watch the seller sign out.',
+      'If it is locked or blacklisted, ask the seller for a refund, then dispute the payment.',
+      "Don't pay for an unlocking service.",
+      'Take a phone that you found to the police or its carrier.',
     ],
   },
 ];

@@ -89,4 +89,25 @@ export const PASSKEYS_ARTICLES: readonly Article[] = [
       "If a passkey is gone, use your password, backup codes or the site's account recovery. Then remove the old passkey and add a new one.",
     ],
   },
+  {
+    id: 'sign-in-screen-lock',
+    title: 'Fingerprints, face unlock and PINs',
+    questions: [
+      'is fingerprint unlock safe',
+      'is face id safer than a passcode',
+      'is a pin less safe than a password on windows',
+      'why is a 4 digit pin enough',
+      'can my fingerprint be stolen',
+      'is a pattern lock good enough',
+    ],
+    keywords: 'fingerprint face biometric pin unlock pattern',
+    opening:
+      'They are safe for most people. Your fingerprint, face and PIN stay on the device, which limits the number of guesses. That is why a short PIN can do a job that a short password cannot.',
+    steps: [
+      'Choose a random passcode of six or more digits, not a birthday or a pattern.',
+      'Use your face or fingerprint in public, so nobody sees the passcode.',
+      'Remove any fingerprint or face that is not yours.',
+      'Keep a long, unique password on the account behind the device.',
+    ],
+  },
 ];

@@ -168,4 +168,26 @@ export const PASSWORD_CHOICE_ARTICLES: readonly Article[] = [
       'Where you can, use two-factor sign-in and backup codes instead.',
     ],
   },
+  {
+    id: 'password-site-rules',
+    title: 'When a site limits your password',
+    questions: [
+      'why does my bank only allow 8 characters',
+      'a site will not allow special characters or spaces',
+      "why can't I paste my password",
+      'why do sites have a maximum password length',
+      'why does it not say whether the username or the password was wrong',
+      'why do I get locked out after three tries',
+      'my bank asks for only certain letters of my password',
+    ],
+    keywords: 'maximum limit allow rules paste requirements',
+    opening:
+      "Length limits and bans on pasting usually come from old systems, and don't make you safer. Lockouts and vague error messages do help: they slow guessing and hide which accounts exist.",
+    steps: [
+      'Use the longest random password that the site allows.',
+      'Let a password manager create it and fill it in.',
+      'Keep it unique, in case the site stores it as plain text instead of a hash.',
+      'Turn on two-factor sign-in, and ask the site to improve its rules.',
+    ],
+  },
 ];

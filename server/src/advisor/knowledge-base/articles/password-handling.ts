@@ -122,4 +122,25 @@ export const PASSWORD_HANDLING_ARTICLES: readonly Article[] = [
       'Change the password and sign out other devices when the sharing ends.',
     ],
   },
+  {
+    id: 'sign-in-with-provider',
+    title: 'Signing in with Google, Apple or Facebook',
+    questions: [
+      'is sign in with google safer than making a new account',
+      'should I use login with facebook on other sites',
+      'does the site get my password when I sign in with apple',
+      'an app wants permission to access my google account',
+      'is single sign on safe',
+      'is an emailed login link safer than a password',
+    ],
+    keywords: 'sso oauth provider permission connected',
+    opening:
+      'It is usually safe, and better than a reused password. The site never sees your password. The catch is a single point of failure: whoever has that main account has the rest.',
+    steps: [
+      'Protect the main account with a unique password and two-factor sign-in or a passkey.',
+      'Check the address of the sign-in page, since phishing sites copy it.',
+      'Read the permissions. Signing in needs only your name and email.',
+      "In that account's security settings, revoke connected apps you no longer use.",
+    ],
+  },
 ];

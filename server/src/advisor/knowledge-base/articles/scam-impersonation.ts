@@ -17,6 +17,7 @@ export const SCAM_IMPERSONATION_ARTICLES: readonly Article[] = [
       'a caller offers to lower my credit card interest rate',
       'I got an alert from a bank I do not use',
       'coinbase support called about my account',
+      'the hotel front desk or a support agent called and asked for my card or login',
     ],
     keywords:
       'bank caller called text fraud department alert safe account move claiming',
@@ -56,6 +57,7 @@ export const SCAM_IMPERSONATION_ARTICLES: readonly Article[] = [
       'a man at the door says he is from the power company and needs payment',
       'a caller says he is from the government and wants gift cards',
       'is the call about my social being compromised real',
+      'a recorded call in chinese about the consulate or customs',
     ],
     keywords:
       'irs government police sheriff warrant arrest jury suspended customs medicare officer agent utility shut fbi',

@@ -42,6 +42,7 @@ export const SCAM_LOST_MONEY_ARTICLES: readonly Article[] = [
       'I paid with gift cards, is there any hope',
       'a caller made me buy gift cards',
       'I paid for a vehicle with ebay gift cards and it never showed up',
+      'a gift card from the store was already drained',
     ],
     keywords: 'giftcard itunes steam play prepaid vanilla scratched',
     opening:

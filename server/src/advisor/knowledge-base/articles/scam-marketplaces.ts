@@ -21,15 +21,19 @@ export const SCAM_MARKETPLACES_ARTICLES: readonly Article[] = [
       'the buyer insists on paypal and a shipping agent',
       'is this buyer scamming me',
       'someone wants to buy my car sight unseen and mail a certified check',
+      'is it safe to give a buyer my paypal email or zelle number',
+      'can I get scammed if someone pays me by wire',
+      'the buyer claims the box was empty and wants a refund',
+      'a buyer wants a vehicle report from a site I do not know',
     ],
     keywords:
       'selling sell buyer marketplace craigslist ebay listing upgrade business mover ship pending offerup poshmark mercari depop',
     opening:
       'Fake buyers send a fake payment email or screenshot, overpay with a fake check, or ask for a code. You never have to pay or upgrade an account to receive money.',
     steps: [
-      'Check the payment in your own app or account. Never trust an email or screenshot.',
+      'Check the payment in your own app or account. Never trust an email or screenshot. Even a real payment can be reversed if it came from a stolen account.',
       "Don't refund an overpayment, pay a mover or share a verification code.",
-      'Keep messages and payment on the platform.',
+      'Keep messages and payment on the platform. Ship with tracking, and keep photos as evidence for a dispute.',
       'For a local sale, meet in person in a public place and take cash.',
       'Block and report the buyer. If you sent money, call your bank now.',
     ],

@@ -119,6 +119,7 @@ export const SCAM_MESSAGES_ARTICLES: readonly Article[] = [
       'support asked me to read back the text code',
       'should I tell them the number that was texted to me',
       'someone wants a screenshot of the link I was sent',
+      'someone says they found my lost pet but wants a code first',
     ],
     keywords:
       'code verification digit asking send gave read google voice prove',
@@ -152,6 +153,8 @@ export const SCAM_MESSAGES_ARTICLES: readonly Article[] = [
       'a lady texted asking if I was her vet or yoga teacher and now sends selfies',
       'what is the endgame of these friendly wrong number texts',
       'an unknown number texted are we still on for dinner',
+      'texts from strangers that just say hi',
+      'a missed call from a foreign number that rang once',
     ],
     keywords:
       'wrong number stranger random replied answered responded yes chat hello voice',

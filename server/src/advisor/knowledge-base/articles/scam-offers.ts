@@ -131,6 +131,7 @@ export const SCAM_OFFERS_ARTICLES: readonly Article[] = [
       'I was told that I qualify for free money',
       'an email from a prince or widow wants to share a fortune',
       'a letter says a relative I never heard of died abroad and left me millions',
+      'a lawyer wrote that a dead relative with my last name left money',
     ],
     keywords:
       'won winner prize lottery sweepstakes inheritance grant giveaway upfront advance fee',

@@ -29,6 +29,9 @@ export const SCAM_PAYMENTS_ARTICLES: readonly Article[] = [
       'someone online offered to send me money by check',
       'they want me to cash a check and keep a part',
       'my bank froze my account after I deposited a check from a stranger',
+      'an artist wants to pay me to use my photo for a painting',
+      'is it a scam if they pay me first',
+      'a stranger offers to pay off my credit card',
     ],
     keywords:
       'cheque deposit deposited cashier bounced cleared overpayment extra sugar daddy allowance wrap',
@@ -63,6 +66,7 @@ export const SCAM_PAYMENTS_ARTICLES: readonly Article[] = [
       'the bank closed my account after I let someone use it',
       'he asks me to accept a wire and send it on as bitcoin',
       'my online partner wants me to receive a transfer for him',
+      'someone wants to rent or borrow my freelancer or seller account',
     ],
     keywords:
       'mule launder bank account login use receive forward empty behalf open',

@@ -133,6 +133,8 @@ export const TWO_FACTOR_ARTICLES: readonly Article[] = [
       'my codes are gone after my phone was repaired',
       'I switched phones and lost my two factor',
       'the app lost all my tokens',
+      'my screen is broken and I cannot see my codes',
+      'I forgot the password to my authenticator backup',
     ],
     keywords:
       'authenticator 2fa locked lost broke wiped reset deleted gone empty old number',
@@ -195,6 +197,27 @@ export const TWO_FACTOR_ARTICLES: readonly Article[] = [
       'Start with your email and password manager.',
       'Save the backup codes as well.',
       'If you lose one, sign in with the spare and remove the lost key.',
+    ],
+  },
+  {
+    id: 'two-factor-without-phone',
+    title: 'Two-factor sign-in without your own smartphone',
+    questions: [
+      'I do not have a smartphone, how do I do two factor',
+      'my work wants an authenticator on my personal phone',
+      'can my employer see my phone through the authenticator',
+      'I do not want to give sites my phone number for 2fa',
+      'can I get codes on my computer or landline',
+      'are codes by email good enough',
+    ],
+    keywords: '2fa landline desktop employer personal without',
+    opening:
+      "You don't need a smartphone or a phone number for most two-factor sign-in. An authenticator app on its own doesn't let an employer read your phone, but a device management profile gives it more control.",
+    steps: [
+      'Ask for a hardware security key, or use a passkey on your computer.',
+      'A password manager or desktop authenticator can also make the codes.',
+      'Codes by email or voice call are better than nothing. Secure that email account well.',
+      'Print the backup codes and keep them at home.',
     ],
   },
 ];

@@ -28,8 +28,10 @@ function NextBrokerButton(): ReactElement {
   );
 }
 
+type Props = {broker: BrokerGroup; onListed: () => void};
+
 /** "Mark requested" is not where the `listed` answer was, so a double tap cannot record a request. */
-export function BrokerActions({broker}: {broker: BrokerGroup}): ReactElement {
+export function BrokerActions({broker, onListed}: Props): ReactElement {
   const {services} = useRuntime();
   const {status, isDue, setStatus} = useBrokerRecord(broker.key);
   const openOptOut = useAsyncAction(() =>
@@ -68,7 +70,10 @@ export function BrokerActions({broker}: {broker: BrokerGroup}): ReactElement {
         <Button
           label={isDue ? 'Still listed' : "I'm listed"}
           className="grow"
-          onPress={() => setStatus('listed')}
+          onPress={() => {
+            setStatus('listed');
+            onListed();
+          }}
         />
       </ButtonRow>
     );

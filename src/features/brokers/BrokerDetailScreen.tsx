@@ -1,5 +1,5 @@
-import {useEffect, useRef, type ReactElement} from 'react';
-import {View, type ScrollView} from 'react-native';
+import {useEffect, useRef, useState, type ReactElement} from 'react';
+import type {ScrollView} from 'react-native';
 import {findBrokerGroup} from '../../content/brokers/brokerGroups';
 import type {BrokerGroup} from '../../content/brokers/types';
 import {REVIEW_DATES} from '../../content/reviewDates';
@@ -7,6 +7,7 @@ import {AppText} from '../../shared/components/AppText';
 import {AskAdvisorRow} from '../../shared/components/AskAdvisorRow';
 import {MissingRecordScreen} from '../../shared/components/MissingRecordScreen';
 import {Screen} from '../../shared/components/Screen';
+import {ScrollAnchor} from '../../shared/components/ScrollAnchor';
 import {formatDate} from '../../shared/formatting/dates';
 import type {ScreenProps} from '../../shared/routes';
 import {BrokerActions} from './BrokerActions';
@@ -22,34 +23,37 @@ function BrokerDetail({broker}: {broker: BrokerGroup}): ReactElement {
   const profileState = useBrokerProfile();
   const {status} = useBrokerRecord(broker.key);
   const scrollRef = useRef<ScrollView>(null);
-
   const previousStatus = useRef(status);
-  const optOutOffset = useRef(0);
+  const [listedAnswerCount, setListedAnswerCount] = useState(0);
 
-  // A new listing leads on to the opt-out steps; other statuses have their notice at the top.
+  // Every status but `listed` has its notice or its first step at the top.
   useEffect(() => {
-    if (status !== previousStatus.current) {
-      previousStatus.current = status;
-      scrollRef.current?.scrollTo({
-        y: status === 'listed' ? optOutOffset.current : 0,
-      });
+    if (status !== previousStatus.current && status !== 'listed') {
+      scrollRef.current?.scrollTo({y: 0});
     }
+    previousStatus.current = status;
   }, [status]);
 
   return (
     <Screen
       title="Data broker"
       scrollRef={scrollRef}
-      footer={<BrokerActions broker={broker} />}>
+      footer={
+        <BrokerActions
+          broker={broker}
+          onListed={() => setListedAnswerCount(count => count + 1)}
+        />
+      }>
       <BrokerHeading broker={broker} />
       <StatusNotice broker={broker} />
       <SearchSection broker={broker} profileState={profileState} />
-      <View
-        onLayout={({nativeEvent}) => {
-          optOutOffset.current = nativeEvent.layout.y;
-        }}>
+      {/* A new key mounts the anchor again, so it scrolls after the notice above it is gone. */}
+      <ScrollAnchor
+        key={listedAnswerCount}
+        scrollRef={scrollRef}
+        isEnabled={listedAnswerCount > 0}>
         <OptOutSection broker={broker} />
-      </View>
+      </ScrollAnchor>
       <OtherWaysSection broker={broker} profile={profileState.profile} />
       <AskAdvisorRow tab="Brokers" />
       <AppText variant="secondary" color="muted" className="text-center">

@@ -1,5 +1,5 @@
 import type {AppData} from '../appData';
-import {breachSchema, type Breach} from '../records';
+import type {Breach} from '../records';
 
 const MAXIMUM_AGE_MS = 48 * 60 * 60 * 1000;
 
@@ -50,15 +50,30 @@ export function getCatalogueState(
     : 'stale';
 }
 
-const BREACH_FIELDS = Object.keys(breachSchema.entries) as (keyof Breach)[];
+function isSameList(a: string[], b: string[]): boolean {
+  for (let index = 0; index < a.length; index++) {
+    if (a[index] !== b[index]) {
+      return false;
+    }
+  }
+  return a.length === b.length;
+}
 
+/** Names each field and allocates nothing, because it runs for every record of the catalogue. */
 function isSameBreach(a: Breach, b: Breach | undefined): boolean {
   return (
-    a.dataClasses.length === b?.dataClasses.length &&
-    a.dataClasses.every((name, index) => name === b.dataClasses[index]) &&
-    BREACH_FIELDS.every(
-      field => field === 'dataClasses' || a[field] === b[field],
-    )
+    a.title === b?.title &&
+    a.domain === b.domain &&
+    a.breachDate === b.breachDate &&
+    a.addedAt === b.addedAt &&
+    a.isVerified === b.isVerified &&
+    a.isSensitive === b.isSensitive &&
+    a.isFabricated === b.isFabricated &&
+    a.isSpamList === b.isSpamList &&
+    a.isRetired === b.isRetired &&
+    a.isMalware === b.isMalware &&
+    a.isStealerLog === b.isStealerLog &&
+    isSameList(a.dataClasses, b.dataClasses)
   );
 }
 

@@ -149,6 +149,20 @@ test('a Keeper row whose values are column names is data', () => {
   expect(readPasswords(csv)).toEqual(['password', 's3cret']);
 });
 
+test('a Keeper row with three column names hides no earlier login', () => {
+  const csv =
+    ',Shop,ana,s3cret,https://shop.test,,\nEmail,Account,ana,password,,,';
+  expect(readPasswords(csv)).toEqual(['s3cret', 'password']);
+});
+
+test.each(['192.168.1.1', 'android://hash@com.shop.app/'])(
+  'a Keeper export can start with a login at %s',
+  url => {
+    const csv = `,First,ana,first,${url},,\n,Shop,ana,s3cret,https://shop.test,,`;
+    expect(readPasswords(csv)).toEqual(['first', 's3cret']);
+  },
+);
+
 test('a line of a Keeper note is not taken for a header', () => {
   const csv =
     ',Shop,ana,s3cret,https://shop.test,"Asks for:\nlogin,password\n",';

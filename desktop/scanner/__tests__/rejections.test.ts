@@ -76,6 +76,7 @@ describe.each<[string, [string, string | Uint8Array][]]>([
         Buffer.from(`${HEADER}\nShop,,ana,s3creté,`, 'latin1'),
       ],
       ['an unpaired surrogate', '{"records": [{"password": "s3cret\\ud800"}]}'],
+      ['a spreadsheet lookup error', `${HEADER}\nShop,,ana,#N/A,`],
       ['a spreadsheet formula error', `${HEADER}\nShop,,ana,#NAME?,`],
       [
         'a spreadsheet’s scientific notation',
@@ -99,6 +100,14 @@ describe.each<[string, [string, string | Uint8Array][]]>([
         'name,url,username,password\nShop,,ana,s3cret,2',
       ],
       ['a row with another delimiter', `${HEADER}\nShop;;ana;s3cret;`],
+      [
+        'an appended export with other columns',
+        `${VALID_CSV}\nurl,username,password,httpRealm\nhttps://bank.test,ana,other,`,
+      ],
+      [
+        'a file that ends before the last password',
+        `${VALID_CSV}\nBank,https://bank.test,an`,
+      ],
       ['two password columns', 'name,password,Password\nShop,s3cret,other'],
       ['truncated JSON', '{"items": [{"login": {"password": "s3cret'],
       [

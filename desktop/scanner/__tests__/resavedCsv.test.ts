@@ -66,6 +66,22 @@ test('the header of a second, appended export is not a login', () => {
   );
 });
 
+test.each([
+  ['between the logins', [ROWS[0], HEADER, ROWS[1]]],
+  ['below the logins', [...ROWS, HEADER]],
+])('a header that sorting moved %s hides no login', (_position, rows) => {
+  expect(readLogins(writeCsv(rows))).toEqual(
+    readLogins(writeCsv([HEADER, ...ROWS])),
+  );
+});
+
+test('an appended header with other names for the same columns is not a login', () => {
+  const safariHeader = ['Title', 'URL', 'Username', 'Password', 'Notes'];
+  expect(
+    readLogins(writeCsv([HEADER, ...ROWS, safariHeader, ...ROWS])),
+  ).toHaveLength(4);
+});
+
 test('any quoted password is read unchanged, with any delimiter', () => {
   const character = fc.constantFrom(...'aZ0 ,;|\t"\'\\&<\né€😀');
   fc.assert(

@@ -42,6 +42,16 @@ export function findColumns(header: string[]): Columns {
   };
 }
 
+export function hasColumn(header: string[], role: ColumnRole): boolean {
+  const columnNames: readonly string[] = COLUMN_NAMES[role];
+  return header.some(name => columnNames.includes(normalizeName(name)));
+}
+
+/** Returns the first non-empty value at `indexes`, or an empty string. */
+export function getCell(row: string[], indexes: number[]): string {
+  return indexes.map(index => row[index]).find(Boolean) ?? '';
+}
+
 /**
  * A row of a headerless export can hold the words "username" and "password" as
  * values, so a wide row must name three roles, and no row with a URL qualifies.

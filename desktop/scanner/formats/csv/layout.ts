@@ -1,8 +1,8 @@
-import {getRegistrableDomain} from '../../../../core/domainNames';
 import {UnreadableExportError} from '../../rejections';
-import {type Columns, findColumns, isHeader} from './columns';
+import {type Columns, findColumns, getCell, isHeader} from './columns';
 import {type Dialect, findDialect} from './dialects';
 import {DELIMITERS, previewRows} from './rows';
+import {isUrl} from './urlCell';
 
 export type Layout = {
   dialect: Dialect;
@@ -40,32 +40,54 @@ export function detectLayout(text: string): Layout {
   return layout;
 }
 
-/** Lines above the header, such as a title or Excel's `sep=;`, are ignored. */
+/**
+ * Lines above the header, such as a title or Excel's `sep=;`, are ignored, unless
+ * they hold logins: sorting in a spreadsheet can move the header down.
+ */
 function findHeaderLayout(preview: string): Layout | undefined {
   const lines = preview.split(/(?<=\n|\r(?![\r\n]))/, MAX_HEADER_LINE_NUMBER);
-  let bodyOffset = 0;
   for (const [lineIndex, line] of lines.entries()) {
+    const precedingText = lines.slice(0, lineIndex).join('');
     // An odd number of quotes means that this line is inside a multi-line note.
-    const quoteCount = preview.slice(0, bodyOffset).split('"').length - 1;
-    bodyOffset += line.length;
+    const quoteCount = precedingText.split('"').length - 1;
     if (quoteCount % 2 === 1) {
       continue;
     }
     for (const delimiter of DELIMITERS) {
       const [header] = previewRows(line, delimiter, 1);
-      if (header && isHeader(header)) {
-        return {
-          dialect: findDialect(header),
-          delimiter,
-          columns: findColumns(header),
-          header,
-          bodyOffset,
-          bodyLineNumber: lineIndex + 2,
-        };
+      if (!header || !isHeader(header)) {
+        continue;
+      }
+      const layout: Layout = {
+        dialect: findDialect(header),
+        delimiter,
+        columns: findColumns(header),
+        header,
+        bodyOffset: precedingText.length + line.length,
+        bodyLineNumber: lineIndex + 2,
+      };
+      const precedingRows = previewRows(
+        precedingText,
+        delimiter,
+        MAX_HEADER_LINE_NUMBER,
+      );
+      if (!precedingRows.some(row => isLoginRow(row, layout))) {
+        return layout;
+      }
+      // Without a URL column, this is a login whose values happen to be column names.
+      if (layout.columns.url.length > 0) {
+        return {...layout, bodyOffset: 0, bodyLineNumber: 1};
       }
     }
   }
   return undefined;
+}
+
+function isLoginRow(row: string[], {columns, header}: Layout): boolean {
+  return (
+    getCell(row, columns.password) !== '' &&
+    (row.length === header.length || isUrl(getCell(row, columns.url)))
+  );
 }
 
 /** Keeper and old Dashlane files have no header; the position of their URL column identifies them. */
@@ -112,12 +134,5 @@ function isUrlColumn(rows: string[][], columnIndex: number): boolean {
   return (
     (!firstCell || isUrl(firstCell)) &&
     cells.filter(isUrl).length > cells.length / 2
-  );
-}
-
-function isUrl(cell: string): boolean {
-  return (
-    /^https?:\/\//i.test(cell) ||
-    (!/[@\s]/.test(cell) && getRegistrableDomain(cell) !== null)
   );
 }

@@ -1,9 +1,11 @@
 import {UnreadableExportError} from '../../rejections';
 import {createEntry, type Entry, isLogin, type ParsedExport} from '../entries';
-import {type ColumnRole, normalizeName} from './columns';
+import {dropBodyHeaders} from './bodyHeaders';
+import {getCell, normalizeName} from './columns';
 import {detectLayout, type Layout} from './layout';
 import {isInRecycleBin} from './recycleBin';
 import {DELIMITERS, parseRows} from './rows';
+import {isUrl} from './urlCell';
 
 /** A row of an unknown type is checked, so a new login type is never missed. */
 const NON_LOGIN_TYPES = new Set([
@@ -24,7 +26,7 @@ const NON_LOGIN_URLS = new Set(['http://sn', 'chrome://firefoxaccounts']);
 
 /** What a spreadsheet writes in place of a password that it took for a formula or a long number. */
 const SPREADSHEET_ARTIFACT_PATTERN =
-  /^(?:#(?:NAME\?|VALUE!|REF!|ERROR!|DIV\/0!)|Err:5\d\d|\d(?:[.,]\d+)?E\+\d\d)$/;
+  /^(?:#(?:NAME\?|VALUE!|REF!|ERROR!|DIV\/0!|N\/A|NUM!|NULL!|SPILL!)|Err:5\d\d|\d(?:[.,]\d+)?E\+\d\d)$/;
 
 export function parseCsv(text: string): ParsedExport {
   const layout = detectLayout(text);
@@ -35,22 +37,38 @@ export function parseCsv(text: string): ParsedExport {
     delimiter,
     bodyLineNumber,
   );
-  const entries = (dialect.repairRows?.(rows, header) ?? rows)
-    .filter(row => !isRepeatedHeader(row, header))
-    .map((row, rowIndex) => readRow(row, rowIndex + 1, layout));
+  const dataRows = dropBodyHeaders(
+    dialect.repairRows?.(rows, header) ?? rows,
+    layout,
+  );
+  if (isTruncated(body, dataRows.at(-1) ?? [], layout)) {
+    throw new UnreadableExportError(
+      'malformed',
+      'This file ends in the middle of a login, so some passwords are missing. Export it again.',
+    );
+  }
+  const entries = dataRows.map((row, rowIndex) =>
+    readRow(row, rowIndex + 1, layout),
+  );
   return {format: `${dialect.product} (CSV)`, entries};
 }
 
-function isRepeatedHeader(row: string[], header: string[]): boolean {
+/** The last row has a URL, and stops before its password column without a line break. */
+function isTruncated(
+  body: string,
+  lastRow: string[],
+  {columns}: Layout,
+): boolean {
+  const [passwordIndex = 0] = columns.password;
   return (
-    header.length > 0 && header.every((name, index) => row[index] === name)
+    !body.endsWith('\n') &&
+    lastRow.length <= passwordIndex &&
+    isUrl(getCell(lastRow, columns.url))
   );
 }
 
 function readRow(row: string[], rowNumber: number, layout: Layout): Entry {
-  const getCell = (role: ColumnRole): string =>
-    layout.columns[role].map(index => row[index]).find(Boolean) ?? '';
-
+  const {columns} = layout;
   if (hasOtherDelimiter(row, layout)) {
     throw new UnreadableExportError(
       'malformed',
@@ -58,19 +76,19 @@ function readRow(row: string[], rowNumber: number, layout: Layout): Entry {
     );
   }
   if (
-    NON_LOGIN_TYPES.has(normalizeName(getCell('type'))) ||
-    NON_LOGIN_URLS.has(getCell('url').toLowerCase())
+    NON_LOGIN_TYPES.has(normalizeName(getCell(row, columns.type))) ||
+    NON_LOGIN_URLS.has(getCell(row, columns.url).toLowerCase())
   ) {
     return 'notLogin';
   }
-  if (isInRecycleBin(getCell('group'))) {
+  if (isInRecycleBin(getCell(row, columns.group))) {
     return 'deleted';
   }
   const entry = createEntry({
-    title: getCell('title'),
-    username: getCell('username'),
-    password: getCell('password'),
-    urls: getCell('url').split(/[,\n]/),
+    title: getCell(row, columns.title),
+    username: getCell(row, columns.username),
+    password: getCell(row, columns.password),
+    urls: getCell(row, columns.url).split(/[,\n]/),
   });
   if (!isLogin(entry)) {
     return entry;

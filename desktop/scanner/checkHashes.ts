@@ -1,14 +1,9 @@
 import pLimit from 'p-limit';
 import {groupBy} from './groupBy';
-import {
-  fetchRange,
-  findBreachCount,
-  PREFIX_LENGTH,
-  type RangeOptions,
-} from './rangeClient';
+import {findBreachCount, PREFIX_LENGTH} from './rangeBody';
+import {createRangeClient, type RangeOptions} from './rangeClient';
+import {MAX_CONCURRENT_REQUESTS} from './requestQueue';
 import type {CheckOptions} from './types';
-
-export const MAX_CONCURRENT_REQUESTS = 100;
 
 /** After this many ranges in a row fail every attempt, the provider is taken to be unreachable. */
 const MAX_CONSECUTIVE_FAILURES = 50;
@@ -24,19 +19,21 @@ export async function checkHashes(
   options: RangeOptions & CheckOptions,
 ): Promise<BreachCounts> {
   const breachCounts: BreachCounts = new Map();
+  const rangeClient = createRangeClient(options);
   const advanceProgress = startProgress(passwordHashes.size, options);
   const hashesByPrefix = groupBy(passwordHashes, hash =>
     hash.slice(0, PREFIX_LENGTH),
   );
   let consecutiveFailureCount = 0;
 
+  // A prefix counts until its last attempt, so retries precede new prefixes.
   await pLimit(MAX_CONCURRENT_REQUESTS).map(
     hashesByPrefix,
     async ([prefix, hashes]) => {
       options.signal?.throwIfAborted();
       if (consecutiveFailureCount < MAX_CONSECUTIVE_FAILURES) {
         try {
-          const range = await fetchRange(prefix, options);
+          const range = await rangeClient.fetchRange(prefix);
           for (const hash of hashes) {
             breachCounts.set(hash, findBreachCount(range, hash));
           }

@@ -2,36 +2,27 @@
 import {randomUUID} from 'node:crypto';
 import {readFile, stat} from 'node:fs/promises';
 import {resolve} from 'node:path';
-import {assertFileSize} from './limits';
 import {DEFAULT_RANGE_URL} from './rangeClient';
-import {ExportsRejectedError, UnreadableExportError} from './rejections';
+import {readExportFile} from './readExportFile';
+import {ExportsRejectedError} from './rejections';
 import {scanExports} from './scanExports';
 import type {ExportFile} from './types';
 
 const REJECTED_EXIT_CODE = 1;
 const USAGE_EXIT_CODE = 2;
 
-async function readExportFile(name: string): Promise<ExportFile> {
+function readNamedFile(name: string): Promise<ExportFile> {
   // npm runs scripts in the project root and passes the caller's directory in INIT_CWD.
   const path = resolve(process.env.INIT_CWD ?? '.', name);
-  try {
-    assertFileSize((await stat(path)).size);
-    return {name, bytes: await readFile(path)};
-  } catch (error) {
-    const {code, message} =
-      error instanceof UnreadableExportError
-        ? error
-        : new UnreadableExportError(
-            'unsupportedFormat',
-            `This file can’t be opened (${(error as NodeJS.ErrnoException).code}). Check its path and permissions.`,
-          );
-    throw new ExportsRejectedError([{fileName: name, code, message}]);
-  }
+  return readExportFile(name, {
+    getByteCount: async () => (await stat(path)).size,
+    readBytes: () => readFile(path),
+  });
 }
 
 async function printScan(fileNames: string[]): Promise<void> {
   const {report} = await scanExports({
-    files: await Promise.all(fileNames.map(readExportFile)),
+    files: await Promise.all(fileNames.map(readNamedFile)),
     rangeUrl: process.env.PASSWORD_RANGE_URL || DEFAULT_RANGE_URL,
     userAgent: 'Porchlight',
     // Ids are not printed, so their key need not persist.

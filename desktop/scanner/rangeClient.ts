@@ -1,86 +1,110 @@
 import axios from 'axios';
-import pRetry from 'p-retry';
+import pRetry, {AbortError} from 'p-retry';
+import {decodeRange} from './rangeBody';
+import {createRequestQueue, RequestTimeoutError} from './requestQueue';
 import type {RetryPolicy, ScanOptions} from './types';
 
 export const DEFAULT_RANGE_URL = 'https://api.pwnedpasswords.com';
-export const PREFIX_LENGTH = 5;
 
 const DEFAULT_RETRY_POLICY: RetryPolicy = {
   attemptCount: 5,
   timeoutStepMs: 4000,
   initialDelayMs: 100,
+  outageTimeoutMs: 60_000,
 };
+
+/** A range is about 80 kB. */
+const MAX_RANGE_BYTES = 2 * 1024 * 1024;
 
 export type RangeOptions = Pick<
   ScanOptions,
   'rangeUrl' | 'userAgent' | 'retryPolicy' | 'signal'
 >;
 
-/** A range is about 80 kB. */
-const MAX_RANGE_BYTES = 2 * 1024 * 1024;
+export type RangeClient = {
+  /** Returns the validated body of a range, or rejects after the last attempt. */
+  fetchRange(prefix: string): Promise<string>;
+};
 
-/** One or more complete `SUFFIX:COUNT` rows and nothing else. */
-const RANGE_PATTERN = /^(?:[0-9A-F]{35}:\d+(?:[\r\n]+|$))+$/;
+export function createRangeClient(options: RangeOptions): RangeClient {
+  const policy = {...DEFAULT_RETRY_POLICY, ...options.retryPolicy};
+  const enqueueRequest = createRequestQueue();
+  let lastResponseMs = performance.now();
 
-/** Returns the validated body of a range, or rejects after the last attempt. */
-export function fetchRange(
-  prefix: string,
-  options: RangeOptions,
-): Promise<string> {
-  const policy = options.retryPolicy ?? DEFAULT_RETRY_POLICY;
-  // A derived signal keeps the listeners of all requests off the shared one.
-  const signal = options.signal && AbortSignal.any([options.signal]);
-  return pRetry(
-    attemptNumber =>
-      requestRange(prefix, attemptNumber * policy.timeoutStepMs, {
-        ...options,
-        signal,
-      }),
-    {
-      retries: policy.attemptCount - 1,
-      minTimeout: policy.initialDelayMs,
-      factor: 3,
-      randomize: true,
-      signal,
+  async function runAttempt(
+    prefix: string,
+    attemptNumber: number,
+    signal: AbortSignal | undefined,
+  ): Promise<string> {
+    signal?.throwIfAborted();
+    if (performance.now() - lastResponseMs > policy.outageTimeoutMs) {
+      throw new AbortError(
+        `No valid response for ${policy.outageTimeoutMs} ms.`,
+      );
+    }
+    const timeoutMs = attemptNumber * policy.timeoutStepMs;
+    const body = await requestRange(prefix, timeoutMs, {...options, signal});
+    const range = decodeRange(body);
+    lastResponseMs = performance.now();
+    return range;
+  }
+
+  return {
+    fetchRange(prefix) {
+      // A derived signal keeps the listeners of all requests off the shared one.
+      const signal = options.signal && AbortSignal.any([options.signal]);
+      return pRetry(
+        attemptNumber =>
+          enqueueRequest(() => runAttempt(prefix, attemptNumber, signal)),
+        {
+          retries: policy.attemptCount - 1,
+          minTimeout: policy.initialDelayMs,
+          factor: 3,
+          randomize: true,
+          signal,
+        },
+      );
     },
-  );
+  };
 }
 
 async function requestRange(
   prefix: string,
   timeoutMs: number,
   {rangeUrl, userAgent, signal}: RangeOptions,
-): Promise<string> {
+): Promise<Uint8Array> {
   // In Node, axios's `timeout` measures inactivity, which a trickling reply never reaches.
   const controller = new AbortController();
-  const abortRequest = (): void => controller.abort();
-  const timer = setTimeout(abortRequest, timeoutMs);
+  const timer = setTimeout(
+    () =>
+      controller.abort(
+        new RequestTimeoutError(`No response within ${timeoutMs} ms.`),
+      ),
+    timeoutMs,
+  );
+  const abortRequest = (): void => controller.abort(signal?.reason);
   signal?.addEventListener('abort', abortRequest);
   try {
-    const {data} = await axios.get<string>(`/range/${prefix}`, {
+    const {data} = await axios.get<ArrayBuffer>(`/range/${prefix}`, {
       baseURL: rangeUrl,
       headers: {'Add-Padding': 'true', 'User-Agent': userAgent},
-      responseType: 'text',
+      responseType: 'arraybuffer',
       maxRedirects: 0,
       maxContentLength: MAX_RANGE_BYTES,
       validateStatus: status => status === 200,
       signal: controller.signal,
     });
-    if (data.length > MAX_RANGE_BYTES || !RANGE_PATTERN.test(data)) {
-      throw new Error('The range response is not a list of SUFFIX:COUNT rows.');
+    // A browser's XMLHttpRequest does not apply `maxContentLength`.
+    if (data.byteLength > MAX_RANGE_BYTES) {
+      throw new Error(`The response exceeds ${MAX_RANGE_BYTES} bytes.`);
     }
-    return data;
+    return new Uint8Array(data);
+  } catch (error) {
+    // axios replaces the abort reason with its own error.
+    controller.signal.throwIfAborted();
+    throw error;
   } finally {
     clearTimeout(timer);
     signal?.removeEventListener('abort', abortRequest);
   }
-}
-
-/** Returns 0 when `passwordHash` is absent from `range` or is a padding row. */
-export function findBreachCount(range: string, passwordHash: string): number {
-  const rowStart = `${passwordHash.slice(PREFIX_LENGTH)}:`;
-  const rowOffset = range.indexOf(rowStart);
-  return rowOffset === -1
-    ? 0
-    : Number.parseInt(range.slice(rowOffset + rowStart.length), 10);
 }

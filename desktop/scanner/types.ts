@@ -35,7 +35,7 @@ export type ScanOptions = CheckOptions & {
   idKey: string;
   /** Omit it in a browser, where the header would fail the provider's preflight. */
   userAgent?: string;
-  retryPolicy?: RetryPolicy;
+  retryPolicy?: Partial<RetryPolicy>;
 };
 
 export type RetryPolicy = {
@@ -44,6 +44,8 @@ export type RetryPolicy = {
   timeoutStepMs: number;
   /** The delay before the first retry. It triples each time, with jitter. */
   initialDelayMs: number;
+  /** After this long without a valid response, no further attempt starts. */
+  outageTimeoutMs: number;
 };
 
 export type Scan = {

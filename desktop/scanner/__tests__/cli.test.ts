@@ -49,6 +49,14 @@ test('makes five attempts by default, then warns about the unchecked login', asy
   expect(stderr).toContain('1 of 1 logins were not checked');
 });
 
+test('warns that an export without logins was not checked', async () => {
+  const {stderr} = await runScan(
+    await startRangeServer(),
+    writeExport('type,name,password\nnote,Safe,'),
+  );
+  expect(stderr).toContain('nothing was checked');
+});
+
 test('a rejected file gives its cause on stderr and exit code 1', async () => {
   const scan = runScan(
     await startRangeServer(),

@@ -1,7 +1,7 @@
 import type {ServerResponse} from 'node:http';
-import {describe, expect, test, vi} from 'vitest';
-import {MAX_CONCURRENT_REQUESTS} from '../checkHashes';
+import {describe, expect, onTestFinished, test, vi} from 'vitest';
 import {ExportsRejectedError} from '../rejections';
+import {MAX_CONCURRENT_REQUESTS} from '../requestQueue';
 import type {ExportFile, ScanProgress} from '../types';
 import {createChromeFile, createFile} from './support/exports';
 import {
@@ -114,6 +114,21 @@ test('a reply that never ends times out as unchecked', async () => {
     retryPolicy: {attemptCount: 2, timeoutStepMs: 20, initialDelayMs: 0},
   });
   expect(report.uncheckedCount).toBe(1);
+});
+
+test('no attempt starts after the outage timeout', async () => {
+  const server = await startRangeServer();
+  const clock = vi.spyOn(performance, 'now').mockReturnValue(0);
+  onTestFinished(() => clock.mockRestore());
+  server.getFault = () => {
+    clock.mockReturnValue(1001);
+    return sendUnavailable;
+  };
+  const {report} = await scanFiles(server, [createFileOf('s3cret')], {
+    retryPolicy: {outageTimeoutMs: 1000},
+  });
+  expect(report.uncheckedCount).toBe(1);
+  expect(server.requests).toHaveLength(1);
 });
 
 test('a later attempt completes the check', async () => {

@@ -1,9 +1,6 @@
 /** The only code in the window that reads an export's content. It posts no password or hash. */
-import {assertFileSize} from '../../scanner/limits';
-import {
-  ExportsRejectedError,
-  UnreadableExportError,
-} from '../../scanner/rejections';
+import {readExportFile} from '../../scanner/readExportFile';
+import {ExportsRejectedError} from '../../scanner/rejections';
 import {scanExports} from '../../scanner/scanExports';
 import type {
   CheckOptions,
@@ -20,21 +17,11 @@ function sendMessage(message: WorkerMessage): void {
   postMessage(message);
 }
 
-async function readExportFile(file: File): Promise<ExportFile> {
-  try {
-    assertFileSize(file.size);
-    return {name: file.name, bytes: new Uint8Array(await file.arrayBuffer())};
-  } catch (error) {
-    const {code, message} =
-      error instanceof UnreadableExportError
-        ? error
-        : {
-            code: 'unsupportedFormat' as const,
-            message:
-              'This can’t be opened. If it is a folder, choose the export file inside it.',
-          };
-    throw new ExportsRejectedError([{fileName: file.name, code, message}]);
-  }
+function readBrowserFile(file: File): Promise<ExportFile> {
+  return readExportFile(file.name, {
+    getByteCount: () => Promise.resolve(file.size),
+    readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+  });
 }
 
 async function createReport(
@@ -42,7 +29,7 @@ async function createReport(
   options: CheckOptions,
 ): Promise<ScanReport> {
   if (request.type === 'scan') {
-    const files = await Promise.all(request.files.map(readExportFile));
+    const files = await Promise.all(request.files.map(readBrowserFile));
     scan = await scanExports({...request, ...options, files});
     return scan.report;
   }

@@ -12,7 +12,7 @@ export const EXPORT_GUIDES: [ExportGuide, ...ExportGuide[]] = [
     name: 'Safari and Apple Passwords',
     steps: [
       'Open the Passwords app. On an older Mac, open Safari.',
-      'Choose File, then Export All Passwords. In Safari, choose File, Export, Passwords.',
+      'Choose File, then Export All Passwords to File. In Safari, choose File, Export, Passwords.',
     ],
   },
   {
@@ -46,7 +46,7 @@ export const EXPORT_GUIDES: [ExportGuide, ...ExportGuide[]] = [
   {
     name: 'Bitwarden',
     steps: [
-      'In the web vault, choose Tools, then Export.',
+      'In the web vault, choose Tools, then Export vault.',
       'Choose .json or .csv. An encrypted export can’t be read.',
     ],
   },
@@ -82,7 +82,7 @@ export const EXPORT_GUIDES: [ExportGuide, ...ExportGuide[]] = [
     name: 'Proton Pass',
     steps: [
       'Open Settings, then Export.',
-      'Choose ZIP or CSV, without PGP encryption.',
+      'Choose CSV, or any other format that isn’t PGP-encrypted.',
     ],
   },
   {

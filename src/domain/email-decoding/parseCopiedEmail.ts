@@ -9,6 +9,15 @@ function isContinuation(line: string, previousLine: string): boolean {
   return /^[ \t]+\S/.test(line) || previousLine.endsWith('<');
 }
 
+/** Whether `value` is message text that starts like a header, as in "Sent: $499 to Lee. Not you? Call…". */
+function isProse(value: string, hasSender: boolean): boolean {
+  return (
+    value.length > MAX_OMITTED_HEADER_LENGTH ||
+    value.includes('://') ||
+    (!hasSender && !value.includes('@'))
+  );
+}
+
 /** Reads the header lines at the start of `text`. Recipients and dates are dropped. */
 export function parseCopiedEmail(text: string): Email {
   const lines = text.trim().split('\n');
@@ -31,16 +40,13 @@ export function parseCopiedEmail(text: string): Email {
   }
 
   const headers: Email['headers'] = {};
+  const hasSender = fields.some(({name}) => name === 'from');
   const bodyLines: string[] = [];
   for (const {name, value} of fields) {
     const headerName = HEADER_NAMES.find(known => known.toLowerCase() === name);
     if (headerName) {
       headers[headerName] ??= value;
-    } else if (
-      value.length > MAX_OMITTED_HEADER_LENGTH ||
-      value.includes('://')
-    ) {
-      // Such a value is prose that starts like a header.
+    } else if (isProse(value, hasSender)) {
       bodyLines.push(value);
     }
   }

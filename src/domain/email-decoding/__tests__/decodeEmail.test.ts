@@ -49,6 +49,13 @@ test('leaves text without headers unchanged', async () => {
   expect(formatEmail(await decodeEmail(text))).toBe(text);
 });
 
+test('keeps a first line that starts like a header when there is no sender', async () => {
+  const {body} = await decodeEmail(
+    'Sent: $499 to Lee. Not you? Call 800-555-0134\nThank you',
+  );
+  expect(body).toContain('Not you? Call 800-555-0134');
+});
+
 test('separates table cells', async () => {
   const {body} = await decodeEmail(
     '<table><tr><td>Pay</td><td>now</td></tr></table>',

@@ -1,7 +1,7 @@
 import {createJsonResponse, getStringField, type Route} from './route';
 
 export const MODEL_BASE_PATH = '/v1';
-export const CHAT_COMPLETIONS_PATH = `${MODEL_BASE_PATH}/chat/completions`;
+const CHAT_COMPLETIONS_PATH = `${MODEL_BASE_PATH}/chat/completions`;
 
 const DEFAULT_TEXT =
   'This is a sample answer from the mock model. Change the password on that site first, then turn on two-factor sign-in.';

@@ -7,7 +7,7 @@ const PREFIX_LENGTH = 5;
 const SUFFIX_LENGTH = 35;
 
 /** Invented counts for well-known weak passwords. */
-export const WEAK_PASSWORD_COUNTS: Record<string, number> = {
+const WEAK_PASSWORD_COUNTS: Record<string, number> = {
   '123456': 130_000_000,
   password: 21_000_000,
   qwerty: 11_000_000,

@@ -138,4 +138,3 @@ export const preferencesSchema = v.object({
   isNotificationBannerDismissed: v.boolean(),
   theme: v.picklist(THEME_PREFERENCES),
 });
-export type Preferences = v.InferOutput<typeof preferencesSchema>;

@@ -1,4 +1,4 @@
-// Usage: npx tsx scripts/advisor/train.ts
+// Usage: npm run advisor:train
 // Retrains the two screening models. Run it after editing an article or an example.
 import {writeFileSync} from 'node:fs';
 import {trainScreeningModels} from './train-screening-models.js';

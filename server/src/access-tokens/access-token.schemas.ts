@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-export const tierSchema = z
+const tierSchema = z
   .enum(['free', 'patch', 'premium', 'family'])
   .describe('`patch` is displayed as Plus. A trial has the tier `premium`.')
   .meta({id: 'Tier'});

@@ -1,7 +1,7 @@
 import {ApiResponse} from '@nestjs/swagger';
 import {z} from 'zod';
 
-export const apiErrorSchema = z
+const apiErrorSchema = z
   .object({code: z.string(), message: z.string()})
   .meta({id: 'ApiError'});
 

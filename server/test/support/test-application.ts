@@ -25,7 +25,7 @@ export interface TestApplication {
 }
 
 /** The rate limiter, the request log and the catalogue refresh are off. */
-export function createTestConfiguration(databaseUrl: string): Configuration {
+function createTestConfiguration(databaseUrl: string): Configuration {
   return parseConfiguration({
     DATABASE_URL: databaseUrl,
     HOST: '127.0.0.1',

@@ -1,6 +1,4 @@
 import {AxiosError, CanceledError, type AxiosAdapter} from 'axios';
-import sampleData from '../../../dev/mock-server/sampleData.json';
-import type {Breach} from '../../domain/records';
 
 export type FakeRequest = {
   route: string;
@@ -16,8 +14,6 @@ type Handler = (request: FakeRequest) => FakeReply | Promise<FakeReply>;
 
 /** `slow` never answers. */
 type Fault = 'offline' | 'slow' | 'busy';
-
-export const SAMPLE_BREACHES: Breach[] = sampleData.breaches;
 
 /** The transport under the app's real HTTP services. A route is named like "POST /scam". */
 export function createFakeBackend() {

@@ -6,7 +6,7 @@ import {unwrapRedirects} from '../masking/unwrapRedirects';
 import {SCAM_INPUT_TYPES, type ScamInputType} from './scamRecords';
 
 /** The server's limit, which applies after decoding and masking. */
-export const MAX_TEXT_LENGTH = 50_000;
+const MAX_TEXT_LENGTH = 50_000;
 const MAX_SOURCE_LENGTH = 2_000_000;
 
 const INPUT_ERRORS = {

@@ -12,7 +12,7 @@ export type AccountSummary = {
   strongerMethod?: GuidedMethod;
 };
 
-export function getAccountSummary(site: WatchedSite): AccountSummary {
+function getAccountSummary(site: WatchedSite): AccountSummary {
   const {isEmailProvider = false, recommendedMethod} =
     findSignInSite(site.domain) ?? {};
   // `SIGN_IN_METHODS` lists the strongest first.

@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import {useRef, useState, type ReactElement} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -38,6 +38,7 @@ export function SwipeableSiteRow({summary, onDelete}: Props): ReactElement {
         <SpringPressable
           aria-label={`Delete ${label}`}
           onPress={requestDeletion}
+          contentStyle={styles.fill}
           className="grow">
           <View className="min-w-20 grow items-center justify-center gap-1 rounded-card bg-danger px-3">
             <Icon icon={Trash} color="on-accent" />
@@ -65,3 +66,5 @@ export function SwipeableSiteRow({summary, onDelete}: Props): ReactElement {
     </Swipeable>
   );
 }
+
+const styles = StyleSheet.create({fill: {flexGrow: 1}});

@@ -45,6 +45,28 @@ describe('link signals', () => {
 
   it.each<[SignalCode, string]>([
     ['link_lookalike', 'See applebees.com'],
+    ['link_shortener', 'See https://photos.app.goo.gl/a'],
+    [
+      'link_shared_host',
+      'From: a@firm.example\n\nhttps://s3.amazonaws.com/firm/logo.png',
+    ],
+    [
+      'link_unverified',
+      'From: Support <a@firm.example>\n\nSee https://firm.example/a',
+    ],
+    [
+      'link_unverified',
+      'From: Tiny Kiln <a@shopifyemail.com>\n\nSee https://tinykiln.example/a',
+    ],
+    [
+      'link_unverified',
+      'From: Town Water <a@billfern.example>\n\nPay with Billfern: https://billfern.example/a',
+    ],
+    ['reassurance_official_link', 'Pay me at https://paypal.me/ann'],
+    [
+      'reassurance_official_sender',
+      'From: Ann <a@college.edu>\n\nSee https://www.chase.com',
+    ],
     ['link_lookalike', 'See startups.example'],
     [
       'link_brand_mismatch',
@@ -64,6 +86,13 @@ describe('sender signals', () => {
     ['sender_brand_mismatch', ['From: PayPal <a@boxes.example>']],
     ['sender_brand_mismatch', ['From: Apple Support <a@icloud.com>']],
     ['sender_brand_mismatch', ['From: "service@paypal.com" <a@boxes.example>']],
+    ['sender_brand_mismatch', ['From: Navy Federal <a@college.edu>']],
+    ['sender_brand_mismatch', ['From: Costco Wholesale <a@wholesale.example>']],
+    ['sender_brand_mismatch', ['From: PayPal', '<a@boxes.example>']],
+    ['sender_brand_mismatch', ['From: PayPal <a••••@boxes.example>']],
+    ['sender_unusual_address', ['From: News <xkq7vz@boxes.example>']],
+    ['sender_unusual_address', ['From: News <@boxes.example>']],
+    ['wording_obfuscated', ['From: 𝐍𝐞𝐰𝐬 <a@boxes.example>']],
     ['sender_lookalike', ['From: Billing <a@netfliix.example>']],
     ['sender_free_mailbox', ['From: Billing Department <a@gmail.com>']],
     ['sender_unusual_address', ['From: News <a@xkq7vz.example>']],
@@ -87,8 +116,22 @@ describe('sender signals', () => {
       ['From: a@chase.com', 'Authentication-Results: mx; spf=fail; dkim=pass'],
     ],
     ['reassurance_official_sender', ['From: Ann <ann@yahoo.it>']],
+    ['sender_brand_mismatch', ['From: Medicare <a@cms.hhs.gov>']],
+    ['sender_unusual_address', ['From: Jo Schmidt <jschmidt@firm.example>']],
+    [
+      'reassurance_consistent_sender',
+      ['From: firm.example Admin <a@firm.example>'],
+    ],
   ])('does not detect %s for %j', (code, headerLines) => {
     expect(detectCodes(createEmail(...headerLines))).not.toContain(code);
+  });
+
+  it('reports a bill with a phone number from a personal mailbox', () => {
+    expect(
+      detectCodes(
+        'From: Ann <ann@gmail.com>\n\nYour plan auto-renews. Help: (8O5) 555-O144',
+      ),
+    ).toContain('sender_free_mailbox');
   });
 });
 
@@ -102,6 +145,7 @@ describe('request signals', () => {
     ['request_personal_details', 'Reply with your card number.'],
     ['request_remote_access', 'Install TeamViewer now.'],
     ['request_callback', 'Not you? Call 888-555-0100.'],
+    ['request_callback', 'If you did not request this, call 888-555-0100.'],
     ['request_chat_app', 'Add me on Telegram.'],
   ])('detects %s in "%s"', (code, text) => {
     expect(detectCodes(text)).toContain(code);

@@ -25,8 +25,9 @@ export const CARRIERS = defineBrands('parcel', [
     'Canada Post',
     'canadapost-postescanada.ca canadapost.ca canadapost.postescanada.ca',
   ],
+  ['Purolator', 'purolator.com'],
   ['Royal Mail', 'royalmail.com ryml.me'],
-  ['Evri', 'evri.com evri.link'],
+  ['Evri', 'evri.com evri.link myhermes.co.uk'],
   ['DPD', 'dpd.com dpd.co.uk'],
   ['Australia Post', 'auspost.com.au mypo.st', {aliases: ['auspost']}],
 ]);

@@ -4,7 +4,7 @@ export const ONLINE_SERVICES = defineBrands('account_suspension', [
   [
     'Amazon',
     'amazon.com amzn.to amzn.com a.co amazon.jobs primevideo.com media-amazon.com audible.com ring.com',
-    {aliases: ['amzn', 'prime video'], phoneNumbers: ['8882804331']},
+    {aliases: ['amzn', 'amazn', 'prime video'], phoneNumbers: ['8882804331']},
   ],
   [
     'Apple',
@@ -22,7 +22,7 @@ export const ONLINE_SERVICES = defineBrands('account_suspension', [
   ],
   [
     'Google',
-    'google.com g.co g.page youtube.com youtu.be gmail.com android.com maps.app.goo.gl photos.app.goo.gl',
+    'google.com g.co g.page youtube.com youtu.be gmail.com android.com',
     {aliases: ['gmail', 'youtube']},
   ],
   [
@@ -42,6 +42,8 @@ export const ONLINE_SERVICES = defineBrands('account_suspension', [
   ['Hulu', 'hulu.com hulumail.com'],
   ['Disney', 'disneyplus.com disney.com go.com'],
   ['Spotify', 'spotify.com spoti.fi spotifymail.com'],
+  ['Paramount Plus', 'paramountplus.com paramount.com'],
+  ['Peacock TV', 'peacocktv.com'],
   ['SiriusXM', 'siriusxm.com'],
   ['Steam', 'steampowered.com steamcommunity.com', {isCommonWord: true}],
   ['Dropbox', 'dropbox.com dropboxmail.com db.tt'],
@@ -64,6 +66,7 @@ export const ONLINE_SERVICES = defineBrands('account_suspension', [
   ['Verizon', 'verizon.com verizonwireless.com vzw.com vz.to'],
   ['AT&T', 'att.com att-mail.com att.net', {aliases: ['att']}],
   ['T-Mobile', 't-mobile.com t-mo.co'],
+  ['Mint Mobile', 'mintmobile.com'],
   ['Xfinity', 'xfinity.com comcast.com comcast.net', {aliases: ['comcast']}],
   [
     'Spectrum',
@@ -79,6 +82,8 @@ export const SECURITY_VENDORS = defineBrands('invoice_callback', [
     {aliases: ['lifelock']},
   ],
   ['McAfee', 'mcafee.com'],
+  ['Avast', 'avast.com', {isCommonWord: true}],
+  ['Webroot', 'webroot.com'],
   ['Geek Squad', 'bestbuy.com geeksquad.com'],
 ]);
 
@@ -92,6 +97,18 @@ export const RETAILERS = defineBrands('prize_survey', [
   ["Lowe's", 'lowes.com low.es'],
   ['Ace Hardware', 'acehardware.com'],
   ['Harbor Freight', 'harborfreight.com'],
+  ['Tractor Supply', 'tractorsupply.com'],
+  ["Dick's Sporting Goods", 'dickssportinggoods.com dcsg.com'],
+  ['Omaha Steaks', 'omahasteaks.com'],
+  ['Dollar General', 'dollargeneral.com dg.com'],
+  ["Trader Joe's", 'traderjoes.com'],
+  ['Aldi', 'aldi.us aldi.com'],
+  ['Lidl', 'lidl.com'],
+  ['Publix', 'publix.com'],
+  ['JCPenney', 'jcpenney.com jcp.com'],
+  ['Sephora', 'sephora.com seph.me'],
+  ['Wayfair', 'wayfair.com'],
+  ['Shein', 'shein.com sheinemail.com sheinnotice.com'],
   ["Kohl's", 'kohls.com'],
   ["Macy's", 'macys.com'],
   ['Kroger', 'kroger.com krogermail.com'],

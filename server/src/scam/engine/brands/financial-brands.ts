@@ -96,6 +96,9 @@ export const CRYPTO_SERVICES = defineBrands('account_suspension', [
   ['Ledger', 'ledger.com', {isCommonWord: true}],
   ['Trezor', 'trezor.io'],
   ['Trust Wallet', 'trustwallet.com'],
+  ['Phantom', 'phantom.com phantom.app', {isCommonWord: true}],
+  ['Exodus', 'exodus.com exodus.io', {isCommonWord: true}],
+  ['OKX', 'okx.com'],
   ['OpenSea', 'opensea.io'],
 ]);
 

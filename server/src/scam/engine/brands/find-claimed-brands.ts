@@ -44,7 +44,7 @@ const CLAIM_PREFIX =
 const CLAIM_SUFFIX =
   /^(?: \w+)?\W{0,2}(?::|\b(?:account|acct|id|card|debit|wallet|membership|subscription|package|parcel|box|shipment|alerts?|notice|notification|support|team|security|fraud|customer|member|shopper|user|online|rewards?|points|bill|billing|refund|toll)\b)/;
 const DEPARTMENT_WORD =
-  /alert|bank|support|service|secur|team|online|\bid\b|pay|store|deliver|reward|cloud|notif|express|live/;
+  /alert|bank|support|service|secur|team|online|\bid\b|pay|store|deliver|reward|cloud|notif|express|live|member|prime|gift|wallet|account/;
 const CONTEXT_LENGTH = 40;
 /** Brands named later than this are usually footer links or third parties. */
 const MAX_CLAIM_INDEX = 500;
@@ -77,8 +77,10 @@ function findDisplayNameClaims(from: Mailbox | undefined): BrandClaim[] {
     createMappedText(from.displayName.replaceAll('_', ' ')),
   );
   const text = folded.text.replace(/[A-Z]+/g, letters => letters.toLowerCase());
-  // "Ohio Turnpike E-ZPass <ezpass@ohioturnpike.org>" speaks for the turnpike.
+  // "Ohio Turnpike E-ZPass <ezpass@ohioturnpike.org>" speaks for the turnpike, but a name that
+  // starts with a brand speaks for that brand.
   if (
+    text.search(BRAND_ALIAS) > 0 &&
     from.host &&
     !isFreeMailboxHost(from.host) &&
     containsName(from.host, text.replace(BRAND_ALIAS, '')) &&

@@ -6,21 +6,39 @@ export const SHORTENERS = splitWords(`
   buff.ly cutt.ly cutt.us rb.gy rebrand.ly shorturl.at short.gy s.id u.to x.co lnkd.in qrco.de qr.io
   q-r.to l.ead.me linktr.ee tr.ee soo.gd clck.ru han.gl ko.gl urlz.fr shrtco.de t2m.io bl.ink snip.ly
   surl.li tny.im lihi.cc reurl.cc me2.do did.li dub.sh shorter.me gg.gg 2no.co chilp.it ln.run
+  v.ht shorturl.gg short.io urlr.me kutt.it goo.su
 `);
 
+/** Shared hosts that are made for files. */
+export const FILE_STORAGE_DOMAINS = new Set(
+  splitWords(`
+  googleapis.com amazonaws.com windows.net r2.dev digitaloceanspaces.com linodeobjects.com backblazeb2.com
+  wasabisys.com aliyuncs.com appdomain.cloud ipfs.io dweb.link cloudflare-ipfs.com dropboxusercontent.com
+`),
+);
+
 /** Anyone can publish here, even when the parent domain belongs to a known brand. */
-export const SHARED_HOSTS = splitWords(`
-  sites.google.com docs.google.com drive.google.com script.google.com forms.gle googleapis.com
-  googleusercontent.com appspot.com web.app firebaseapp.com page.link run.app cloudfunctions.net
-  blogspot.com forms.office.com 1drv.ms windows.net azurewebsites.net azurefd.net onmicrosoft.com
-  amazonaws.com amplifyapp.com pages.dev workers.dev r2.dev trycloudflare.com github.io gitlab.io
-  netlify.app vercel.app herokuapp.com onrender.com glitch.me repl.co replit.app replit.dev surge.sh
-  weebly.com weeblysite.com wixsite.com webflow.io wordpress.com godaddysites.com square.site
-  000webhostapp.com yolasite.com mystrikingly.com notion.site carrd.co framer.app telegra.ph
-  duckdns.org ddns.net hopto.org zapto.org sytes.net dynv6.net mooo.com ngrok.io ngrok.app
-  ngrok-free.app ipfs.io dweb.link cloudflare-ipfs.com digitaloceanspaces.com linodeobjects.com
-  backblazeb2.com myftpupload.com dropboxusercontent.com
-`);
+export const SHARED_HOSTS = [
+  ...FILE_STORAGE_DOMAINS,
+  ...splitWords(`
+  sites.google.com docs.google.com drive.google.com script.google.com forms.gle googleusercontent.com
+  appspot.com web.app firebaseapp.com page.link run.app cloudfunctions.net blogspot.com forms.office.com
+  1drv.ms azurewebsites.net azurefd.net onmicrosoft.com amplifyapp.com pages.dev workers.dev
+  trycloudflare.com github.io gitlab.io netlify.app vercel.app herokuapp.com onrender.com glitch.me
+  repl.co replit.app replit.dev surge.sh weebly.com weeblysite.com wixsite.com webflow.io wordpress.com
+  godaddysites.com square.site 000webhostapp.com yolasite.com mystrikingly.com notion.site carrd.co
+  framer.app telegra.ph duckdns.org ddns.net hopto.org zapto.org sytes.net dynv6.net mooo.com ngrok.io
+  ngrok.app ngrok-free.app myftpupload.com
+`),
+];
+
+/** Official domains where most links lead to a member's post, file or payment page. */
+export const USER_CONTENT_DOMAINS = new Set(
+  splitWords(`
+  youtube.com youtu.be facebook.com fb.me instagram.com ig.me x.com twitter.com tiktok.com snapchat.com
+  linkedin.com discord.com github.com dropbox.com we.tl sharepoint.com paypal.me cash.app cash.me venmo.com
+`),
+);
 
 export const CHAT_HOSTS = splitWords(`
   wa.me wa.link chat.whatsapp.com api.whatsapp.com t.me telegram.me line.me signal.me
@@ -40,7 +58,12 @@ export const MESSAGING_SERVICES = splitWords(`
   getjobber.com appfolio.com rentcafe.com parentsquare.com remind.com signupgenius.com vbs.cm
   slktxt.io eztxt.net tatango.com mgage.com actblue.com winred.com safelinks.protection.outlook.com
   doxy.me urldefense.com doubleclick.net w3.org pinterest.com threads.net
-  trustpilot.com yelp.com
+  trustpilot.com yelp.com maps.app.goo.gl photos.app.goo.gl substack.com beehiiv.com convertkit-mail.com
+  mailerlite.com govdelivery.com eventbrite.com evite.com shipstation.com pirateship.com goshippo.com
+  parcellab.com bazaarvoice.com yotpo.com invoicecloud.com invoicecloud.net paymentus.com
+  bill.com instamed.com phreesia.me mychart.com athenahealth.com zocdoc.com schoolmessenger.com 5il.co
+  instructure.com myworkday.com greenhouse.io lever.co icims.com rsys2.com en25.com bronto.com
+  e2ma.net listrakbi.com emltrk.com mobilize.us
 `);
 
 /** Suffixes that only a vetted institution can register under. */

@@ -30,6 +30,11 @@ export function containsName({label}: Host, name: string): boolean {
   );
 }
 
+/** Whether the domain is exactly `name`, as "oakdental.com" is for "Oak Dental". */
+export function spellsName({label}: Host, name: string): boolean {
+  return label === name.toLowerCase().replace(/[^a-z0-9]/g, '');
+}
+
 /** Whether the domain is `name` with letters left out, as "cspr.co" is for "Casper". */
 export function abbreviatesName({label}: Host, name: string): boolean {
   const letters = getNameWords(name).join('');

@@ -9,6 +9,8 @@ const LINE_ENDING = /\r\n?|[\u2028\u2029]/g;
 const HORIZONTAL_WHITESPACE = /[^\S\n]{2,}|[^\S\n ]/g;
 const QUOTE_PREFIX = /^[> ]+/gm;
 const TRAILING_SPACE = / $/gm;
+/** A mail client wraps a long From line before its address. */
+const SENDER_LINE_BREAK = /\n(?=<[^\s<>]{1,64}@)(?<=^from:[^\n@]{1,200}\n)/gim;
 const DEFANGED_DOT = / ?(?:\[\.\]|\(\.\)|[[(]dot[\])]) ?/gi;
 const DEFANGED_SCHEME = /\bhxxp/gi;
 
@@ -36,6 +38,7 @@ export function cleanText(source: string): MappedText {
     [HORIZONTAL_WHITESPACE, ' '],
     [QUOTE_PREFIX, ''],
     [TRAILING_SPACE, ''],
+    [SENDER_LINE_BREAK, ' '],
     [DEFANGED_DOT, '.'],
     [DEFANGED_SCHEME, 'http'],
     ...LINK_BREAKS.map((pattern): [RegExp, string] => [pattern, '']),

@@ -32,7 +32,7 @@ function hasSubstitutedLetters(word: string): boolean {
   );
 }
 
-function hasLookalikeLetters(word: string): boolean {
+export function hasLookalikeLetters(word: string): boolean {
   return (
     STYLED_LETTER.test(word) ||
     (LOOKALIKE_LETTER.test(word) && LATIN_LETTER.test(word))

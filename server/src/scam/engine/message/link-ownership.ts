@@ -1,45 +1,26 @@
-import {
-  OFFICIAL_SOUNDING_WORDS,
-  THROWAWAY_SUFFIXES,
-} from '../domains/domain-lists.js';
+import {classifyHost} from '../domains/classify-host.js';
+import {THROWAWAY_SUFFIXES} from '../domains/domain-lists.js';
 import {isFreeMailboxHost} from '../domains/is-free-mailbox.js';
 import {
   abbreviatesName,
   containsName,
   getNameWords,
+  spellsName,
 } from '../domains/match-name.js';
 import type {Host} from '../domains/parse-host.js';
 import type {Message, MessageLink} from './parse-message.js';
 
-type SenderContext = Pick<Message, 'headers' | 'claimedBrands' | 'prose'>;
+type SenderContext = Pick<
+  Message,
+  'headers' | 'claimedBrands' | 'prose' | 'isSenderNamedAfterDomain'
+>;
 
 /** The name that opens a text: "Oak Dental: ..." or "[Oak Dental] ...". */
 const SIGNATURE = /^\W{0,2}([a-z][a-z0-9&' .-]{2,40}?)(?::|\]| - )/;
 
-/** Whether the domain of the From address carries the display name, as in "Oak Dental <hi@oakdental.com>". */
-export function isSenderNamedAfterDomain({
-  headers: {from},
-  claimedBrands,
-}: SenderContext): boolean {
-  if (
-    !from?.host ||
-    isFreeMailboxHost(from.host) ||
-    claimedBrands.some(({isInDisplayName}) => isInDisplayName)
-  ) {
-    return false;
-  }
-  // "phantom-claims.app" carries the name "Phantom", but in the way that a fake does.
-  if (
-    from.host.label.includes('-') &&
-    from.host.label.search(OFFICIAL_SOUNDING_WORDS) >= 0
-  ) {
-    return false;
-  }
-  return (
-    containsName(from.host, from.displayName) ||
-    abbreviatesName(from.host, from.displayName)
-  );
-}
+/** A display name that claims no identity, so it cannot disagree with the domain. */
+const ROLE_NAME =
+  /^(?:support|customer (?:service|care)|(?:no|do not)[ -]?reply)?$/i;
 
 function isNamedInText(
   host: Host,
@@ -70,13 +51,19 @@ export function isSendersOwnLink(host: Host, message: SenderContext): boolean {
   if (!from?.host) {
     return isNamedInText(host, message);
   }
+  // A store's platform sends its email, so only the display name identifies the store.
+  if (classifyHost(from.host) === 'messaging_service') {
+    return (
+      message.claimedBrands.length === 0 && spellsName(host, from.displayName)
+    );
+  }
   const isSameOwner =
     from.host.domain === host.domain ||
     (host.suffix === 'com' && abbreviatesName(host, from.host.label)) ||
     (from.host.label === host.label && !THROWAWAY_SUFFIXES.has(host.suffix));
   return (
     isSameOwner &&
-    (from.displayName === '' || isSenderNamedAfterDomain(message))
+    (ROLE_NAME.test(from.displayName) || message.isSenderNamedAfterDomain)
   );
 }
 

@@ -30,7 +30,7 @@ const HEADER_LINE =
   /^\*?(from|reply-to|subject|authentication-results|to|cc|date|sent):\*? ?(.*)$/gim;
 const FORWARD_MARKER =
   /^(?:-{2,20} ?(?:forwarded|original) message ?-{2,20}|begin forwarded message:)$/gim;
-const ADDRESS = /(?<![\w.+=-])([\w.+=-]{1,64})@([\p{L}\p{N}.-]{1,253})/gu;
+const ADDRESS = /(?<![\w.+=•-])([\w.+=•-]{1,64})@([\p{L}\p{N}.-]{1,253})/gu;
 const FORWARD_SUBJECT = /^fwd?:/i;
 const MAILBOX_ENDING = /@[\w.-]{1,253}[>\]]?(?: \([^)]{0,80}\))?$/;
 const MAX_MAILBOX_LENGTH = 400;

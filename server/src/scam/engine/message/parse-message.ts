@@ -2,6 +2,7 @@ import {
   findClaimedBrands,
   type BrandClaim,
 } from '../brands/find-claimed-brands.js';
+import {FILE_STORAGE_DOMAINS} from '../domains/domain-lists.js';
 import {cleanText} from './clean-text.js';
 import {extractLinks, type Link} from './extract-links.js';
 import {findObfuscatedWords, foldSpelling} from './fold-spelling.js';
@@ -13,6 +14,7 @@ import {
   replaceMatches,
   type MappedText,
 } from './mapped-text.js';
+import {matchSenderName} from './match-sender-name.js';
 import {
   findHeaderReplacements,
   parseHeaders,
@@ -32,6 +34,8 @@ export interface Message {
   emailAddresses: string[];
   obfuscatedWords: string[];
   claimedBrands: BrandClaim[];
+  /** The domain of the From address carries the sender's name. */
+  isSenderNamedAfterDomain: boolean;
   /**
    * The subject and body in lower case, with "\n" only between paragraphs. Links, addresses, phone numbers
    * and money are the tokens `_link_`, `_email_`, `_phone_` and `_amount_small|medium|large`. Masked characters are "0".
@@ -41,10 +45,12 @@ export interface Message {
 
 const EMAIL_ADDRESS =
   /(?<![\w.+-])[\w.+-]{1,64}@(?:[a-z0-9-]{1,63}\.){1,6}[a-z]{2,20}/gi;
+/** A US number may have the letter O for a zero, which scams use to get past filters. */
 const PHONE_NUMBER =
-  /(?<![\w#$.-])(?:(?:\+? ?1[ .-]{0,3})?(?:\(\d{3}\)|\d{3})[ .\n-]{0,3}\d{3}[ .\n-]{0,3}\d{4}|\+\d(?:[ ()-]{0,2}\d){8,13}|0\d{9,10})(?![\w-])/g;
+  /(?<![\w#$.-])(?:(?:\+? ?1[ .-]{0,3})?(?:\(\d[\dO]{2}\)|\d[\dO]{2})[ .\n-]{0,3}[\dO]{3}[ .\n-]{0,3}[\dO]{4}|\+\d(?:[ ()-]{0,2}\d){8,13}|0\d{9,10})(?![\w-])/g;
 const AMOUNT =
   /(?:(?:\bus ?)?[$£€₹]|\b(?:usd|eur|gbp|inr|php|rs\.?)) ?\d(?:[\d,.]{0,16}\d)?(?: ?(?:million|billion|[km])\b)?|\b\d(?:[\d,.]{0,16}\d)? ?(?:million )?(?:[$£€]|(?:usdt?|dollars|euros?|pounds)\b)/g;
+const IMAGE_PATH = /^[^?#]*\.(?:png|jpe?g|gif)$/i;
 const SMALL_AMOUNT_LIMIT = 20;
 const LARGE_AMOUNT_LIMIT = 100_000;
 
@@ -56,6 +62,11 @@ function getAmountToken(amount: string): string {
   return value < SMALL_AMOUNT_LIMIT && !amount.endsWith('k')
     ? ' _amount_small'
     : ' _amount_medium';
+}
+
+/** The text form of an email lists its logos and banners as links, which nobody is asked to open. */
+function isStoredImage({host, path}: Link): boolean {
+  return FILE_STORAGE_DOMAINS.has(host.domain) && IMAGE_PATH.test(path);
 }
 
 function findSourceMatches(mapped: MappedText, pattern: RegExp): string[] {
@@ -100,18 +111,22 @@ export function parseMessage(text: string): Message {
     ' _phone_',
   );
   const prose = normalizeProse(withoutContacts);
+  const claimedBrands = findClaimedBrands(prose, headers.from);
   const context = {
     headers,
     prose,
-    claimedBrands: findClaimedBrands(prose, headers.from),
+    claimedBrands,
+    isSenderNamedAfterDomain: matchSenderName({headers, prose, claimedBrands}),
   };
   return {
     ...context,
-    links: links.map(link => ({
-      ...link,
-      isSendersOwn:
-        link.type === 'unknown' && isSendersOwnLink(link.host, context),
-    })),
+    links: links
+      .filter(link => !(headers.from && isStoredImage(link)))
+      .map(link => ({
+        ...link,
+        isSendersOwn:
+          link.type === 'unknown' && isSendersOwnLink(link.host, context),
+      })),
     phoneNumbers: findSourceMatches(withoutAddresses, PHONE_NUMBER),
     emailAddresses: findSourceMatches(withoutLinks, EMAIL_ADDRESS),
     obfuscatedWords: findObfuscatedWords(withoutContacts),

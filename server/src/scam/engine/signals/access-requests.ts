@@ -39,7 +39,7 @@ const detectCredentialsRequest = definePhraseSignal({
       weight: 1.25,
       anyOf: [
         /(?:re-?)?(?:verify|validate|confirm|update|activate|unlock|restore|authenticate|secure|upgrade) (?:your |ur |my )(?:\w+ ){0,2}(?:account|acct|identity|login|credentials|access|mailbox|ownership)/,
-        /(?:log ?in|sign ?in|log ?on|click|tap|visit) ~ to (?:verify|validate|unlock|restore|re-?activate|regain|unblock|secure|rectify|resolve)/,
+        /(?:log ?in|sign ?in|log ?on|click|tap|visit) ~ to (?:verify|validate|unlock|restore|re-?activate|regain|unblock|secure)/,
         /(?:verify|validate|re-?activate|unlock|restore) (?:now|here|account|access|immediately|yourself)/,
         /(?:update|complete|verify) (?:your |the )?(?:kyc|pan)/,
         /(?:sign|log) ?in (?:with|using) your (?:work )?e-?mail|scan ~ code ~ (?:re-?authenticate|sign in|log ?in)/,

@@ -16,12 +16,17 @@ import {PERSONAL_PRETEXT_DETECTORS} from './personal-pretexts.js';
 import type {SignalDetector} from './phrase-signal.js';
 import {PRESSURE_DETECTORS} from './pressure.js';
 import {REASSURANCE_DETECTORS} from './reassurances.js';
-import {detectUnverifiedSender, SENDER_DETECTORS} from './sender-signals.js';
+import {
+  detectUnverifiedSender,
+  SENDER_ADDRESS_DETECTORS,
+} from './sender-address-signals.js';
+import {SENDER_DETECTORS} from './sender-signals.js';
 import {detectObfuscation} from './wording-signals.js';
 
 const RISK_DETECTORS: SignalDetector[] = [
   detectBrandMismatch,
   ...SENDER_DETECTORS,
+  ...SENDER_ADDRESS_DETECTORS,
   ...PAYMENT_REQUEST_DETECTORS,
   ...ACCESS_REQUEST_DETECTORS,
   ...CONTACT_REQUEST_DETECTORS,

@@ -1,6 +1,7 @@
 import {findImitatedBrand} from '../brands/find-imitated-brand.js';
 import {classifyHost} from '../domains/classify-host.js';
 import {
+  FILE_STORAGE_DOMAINS,
   OFFICIAL_SOUNDING_WORDS,
   THROWAWAY_SUFFIXES,
   UNCOMMON_SUFFIXES,
@@ -13,6 +14,8 @@ type LinkRule = (
   link: MessageLink,
   message: Message,
 ) => Omit<Finding, 'matchedSubstrings'> | undefined;
+
+const WEB_PAGE_PATH = /\.html?\b|#|^\/ipfs\//i;
 
 const checkUserinfo: LinkRule = ({userinfo, host}) =>
   userinfo === undefined
@@ -142,15 +145,20 @@ const checkShortener: LinkRule = ({type}) =>
       }
     : undefined;
 
-const checkSharedHost: LinkRule = ({type, host}) =>
-  type === 'shared_host'
-    ? {
-        code: 'link_shared_host',
-        weight: 1.25,
-        title: 'Anyone could have made this page',
-        detail: `${host.domain} lets anybody publish pages, including scammers.`,
-      }
-    : undefined;
+const checkSharedHost: LinkRule = ({type, host, path}) => {
+  if (type !== 'shared_host') {
+    return undefined;
+  }
+  // Businesses keep images and documents in file storage, and web pages on their own site.
+  const isStoredPage =
+    FILE_STORAGE_DOMAINS.has(host.domain) && WEB_PAGE_PATH.test(path);
+  return {
+    code: 'link_shared_host',
+    weight: isStoredPage ? 2.25 : 1.25,
+    title: 'Anyone could have made this page',
+    detail: `${host.domain} lets anybody publish pages, including scammers.`,
+  };
+};
 
 const checkChatLink: LinkRule = ({type}, {headers}) =>
   type === 'chat' && !headers.from

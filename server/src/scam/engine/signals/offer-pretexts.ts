@@ -126,7 +126,7 @@ const detectInvestment = definePhraseSignal({
         /past performance|may lose value|member (?:sipc|fdic)|(?:involves|subject to) risk/,
       anyOf: [
         /crypto(?:currency)?|bitcoin|btc|usdt|forex|stocks?|trading|binary options/,
-        /profits?|returns|roi|gains|earn(?:s|ed|ing|ings)?|payouts?|win rate/,
+        /profits?|returns|roi|gains|earn(?:s|ed|ing)?|payouts?|win rate/,
         /\d{2,4}%|_amount_\w+ (?:a |per )?(?:day|daily|week|weekly)|\d{1,3}x/,
         /group|mentor|professor|analyst|signals|experts?|vip|assistant|autopilot/,
         /guaranteed?|no risk|risk[- ]free|spots? (?:left|remain)|join (?:for )?free|free to join/,

@@ -28,8 +28,9 @@ const detectParcelProblem = definePhraseSignal({
     {
       weight: 1.25,
       anyOf: [
-        /(?:package|parcel|shipment|delivery|item|goods) ~ (?:on hold|held|suspended|stopped|blocked|sent back|detained|stuck|undeliverable|unclaimed|pending|awaiting|failed|(?:cannot|can'?t|could ?not|couldn'?t|unable to) be (?:delivered|shipped))/,
+        /(?:package|parcel|shipment|delivery|item|goods) ~ (?:on hold|held|suspended|stopped|blocked|sent back|detained|stuck|undeliverable|unclaimed|pending|awaiting|(?:cannot|can'?t|could ?not|couldn'?t|unable to) be (?:delivered|shipped))/,
         /(?:unable to|could ?not|couldn'?t|cannot|failed to|tried to|attempted to) (?:deliver|complete (?:the |your )?delivery)/,
+        /(?:package|parcel|shipment|delivery) ~ failed/,
         /(?:failed|missed|unsuccessful|attempted) (?:\w+ )?delivery|re-?deliver(?:y)?|(?:re-?schedule|rebook) ~ delivery/,
         /(?:found|have) (?:a|1|one) (?:\w+ )?(?:package|parcel) ~ (?:you|your name|from)/,
       ],

@@ -33,9 +33,12 @@ const PARAGRAPH_GAP = String.raw`\b[^]{0,120}?\b`;
 const WARNING_CONTEXT_LENGTH = 110;
 const MAX_QUOTE_COUNT = 3;
 
-/** Ends the text before a phrase that is negated or that describes what scammers do. */
+/**
+ * Ends the text before a phrase that is negated or that describes what scammers do.
+ * "If you did not request this" is a condition, not a warning.
+ */
 const WARNING_CONTEXT =
-  /(?:(?<!\byou |\bu |why )\b(?:do not|don'?t|never|not to|no need to|no) (?:ever )?|\b(?:never|not|won't|don't|doesn't|nobody|no one)\b[^.!?\n]{0,40}\b(?:ask|request|require|demand)(?:s|ing)?\b[^.!?\n]*|\bnever (?:share|give|send|call|text)\b[^.!?\n]*|\b(?:scammers?|fraudsters?|beware of|(?:any|some)one (?:who )?(?:asks|asking|calls))\b[^.!?\n]*)$/;
+  /(?:(?<!\byou |\bu |why )\b(?:do not|don'?t|never|not to|no need to|no) (?:ever )?|\b(?:never|(?<!\b(?:did|have|you do) )not|won't|(?<!\byou )don't|doesn't|nobody|no one)\b[^.!?\n]{0,40}\b(?:ask|request|require|demand)(?:s|ing)?\b[^.!?\n]*|\bnever (?:share|give|send|call|text)\b[^.!?\n]*|\b(?:scammers?|fraudsters?|beware of|(?:any|some)one (?:who )?(?:asks|asking|calls))\b[^.!?\n]*)$/;
 
 /**
  * Joins patterns into one that matches whole words. In a pattern, " ~ " skips a few words of one sentence

@@ -7,16 +7,15 @@ import {classifyHost} from '../domains/classify-host.js';
 import {
   THROWAWAY_SUFFIXES,
   UNCOMMON_SUFFIXES,
+  USER_CONTENT_DOMAINS,
 } from '../domains/domain-lists.js';
 import {isFreeMailboxHost} from '../domains/is-free-mailbox.js';
 import type {Message} from '../message/parse-message.js';
 import type {Finding} from './finding.js';
-import {
-  getUnverifiedLinks,
-  isSenderNamedAfterDomain,
-} from '../message/link-ownership.js';
+import {getUnverifiedLinks} from '../message/link-ownership.js';
 import {compilePhrases, findPhrases} from './phrase-signal.js';
 
+const MAX_PARTNER_LINK_SHARE = 0.25;
 const REDIRECT_PATH = /^\/(?:url\b|amp\/|l\.php|redir|slink|link\?)/i;
 const CODE_DELIVERY = compilePhrases([
   /(?:code|otp|pin|passcode)(?: for [\w. ]{1,25})?(?: is)?:? (?:[a-z]{1,2}-)?\d{3}[ -]?\d{1,5}/,
@@ -24,7 +23,8 @@ const CODE_DELIVERY = compilePhrases([
 ]);
 
 const ACCOUNT_DIGITS = compilePhrases([
-  /(?:\w{0,6}card|account|acct?|a\/c|checking|savings) (?:no |number )?(?:ending(?: in| with)?:? |\d{0,4}[x*.]{1,12})\d{3,5}/,
+  /(?:\w{0,6}card|account|acct?|a\/c|checking|savings) (?:no |number )?(?:ending(?: in| with)?:? |\d{0,4}[x*.]{1,12})\d{3,6}/,
+  /(?:on|from|in) (?:acct|account) \d{4}(?![\d-])/,
 ]);
 
 function hasUnverifiedPhoneNumber({phoneNumbers}: Message): boolean {
@@ -36,7 +36,7 @@ function detectOfficialLinks(message: Message): Finding | undefined {
   const link =
     officialLinks.find(({host}) =>
       message.claimedBrands.some(({brand}) => isBrandHost(brand, host)),
-    ) ?? officialLinks[0];
+    ) ?? officialLinks.find(({host}) => !USER_CONTENT_DOMAINS.has(host.domain));
   // Email can borrow a brand's footer links, so there the sender decides.
   if (
     !link ||
@@ -61,6 +61,17 @@ function detectOfficialLinks(message: Message): Finding | undefined {
   };
 }
 
+/** Real email has a few partner and tracking links among its own; a forgery depends on its foreign ones. */
+function getOfficialSenderWeight(message: Message): number {
+  const unverifiedCount = getUnverifiedLinks(message).length;
+  if (unverifiedCount === 0) {
+    return -6;
+  }
+  return unverifiedCount <= MAX_PARTNER_LINK_SHARE * message.links.length
+    ? -4
+    : -3;
+}
+
 function detectOfficialSender(message: Message): Finding | undefined {
   const {from} = message.headers;
   if (
@@ -71,16 +82,21 @@ function detectOfficialSender(message: Message): Finding | undefined {
     return undefined;
   }
   const brand = findBrandByHost(from.host);
-  const hasOfficialLink = message.links.some(({type}) => type === 'official');
+  const {domain, suffix} = from.host;
+  // A hijacked school mailbox can link to any brand, so there only the school's own link counts.
+  const hasOfficialLink = message.links.some(
+    ({host, type}) =>
+      type === 'official' &&
+      (brand !== undefined || suffix !== 'edu' || host.domain === domain),
+  );
   const hasUnverifiedLink = getUnverifiedLinks(message).length > 0;
   // School and agency mailboxes are often hijacked, and From alone is easy to forge.
   if (!hasOfficialLink && (hasUnverifiedLink || !brand)) {
     return undefined;
   }
-  const weightWithLink = hasUnverifiedLink ? -3 : -6;
   return {
     code: 'reassurance_official_sender',
-    weight: hasOfficialLink ? weightWithLink : -2.75,
+    weight: hasOfficialLink ? getOfficialSenderWeight(message) : -2.75,
     title: brand
       ? `The sender's address belongs to ${brand.name}`
       : "The sender's address is an official one",
@@ -134,7 +150,7 @@ function detectConsistentAddress(message: Message): Finding | undefined {
   if (
     !from?.host ||
     classifyHost(from.host) !== 'unknown' ||
-    !isSenderNamedAfterDomain(message) ||
+    !message.isSenderNamedAfterDomain ||
     getUnverifiedLinks(message).length > 0
   ) {
     return undefined;

@@ -1,21 +1,23 @@
 import {findBrandByHost, isBrandHost} from '../brands/brand-index.js';
+import type {Brand} from '../brands/brand.js';
 import {findImitatedBrand} from '../brands/find-imitated-brand.js';
 import {classifyHost} from '../domains/classify-host.js';
-import {THROWAWAY_SUFFIXES} from '../domains/domain-lists.js';
 import {isFreeMailboxHost} from '../domains/is-free-mailbox.js';
-import {isRandomLabel} from '../domains/is-random-label.js';
+import type {Host} from '../domains/parse-host.js';
 import type {Message} from '../message/parse-message.js';
 import type {Finding} from './finding.js';
-import {getNameWords} from '../domains/match-name.js';
-import {
-  getUnverifiedLinks,
-  isSenderNamedAfterDomain,
-} from '../message/link-ownership.js';
 
-const ORGANIZATION_NAME =
-  /\b(?:support|security|billing|bank|admin(?:istrator)?|help ?desk|department|dept|customer (?:service|care)|invoice|payroll|rewards?|delivery|lottery|federal|account)\b/i;
 const AUTHENTICATION_FAILURE = /\bdmarc=fail\b|\b(?:spf|dkim)=(?:soft)?fail\b/i;
 const AUTHENTICATION_PASS = /\bdmarc=pass\b|\bdkim=pass\b/i;
+
+/** Brands send through each other's platforms, and agencies through each other. A school sends for neither. */
+function sendsOnBehalfOf({category}: Brand, host: Host): boolean {
+  const isAgency = category === 'tax_benefits' || category === 'toll';
+  return (
+    classifyHost(host) === 'official' &&
+    (findBrandByHost(host) !== undefined || (isAgency && host.suffix !== 'edu'))
+  );
+}
 
 function detectSenderBrandMismatch({
   headers: {from},
@@ -30,7 +32,7 @@ function detectSenderBrandMismatch({
     isFreeMailboxHost(host) && from.localPart !== 'postmaster';
   const isKnownSender =
     claimedBrands.some(({brand}) => isBrandHost(brand, host)) ||
-    classifyHost(host) === 'official';
+    sendsOnBehalfOf(claim.brand, host);
   const isLookalike =
     !isFreeMailbox && findImitatedBrand(host)?.brand === claim.brand;
   if (
@@ -58,7 +60,7 @@ function detectUnrelatedSender(message: Message): Finding | undefined {
     !from?.host ||
     !claim ||
     classifyHost(from.host) !== 'unknown' ||
-    isSenderNamedAfterDomain(message)
+    message.isSenderNamedAfterDomain
   ) {
     return undefined;
   }
@@ -95,48 +97,6 @@ function detectSenderLookalike({
       ? `The sender isn't ${brand.name}`
       : `The sender may not be ${brand.name}`,
     detail: `${from.host.domain} borrows the name, but the real address is ${brand.domains[0]}.`,
-    matchedSubstrings: [from.sourceText],
-  };
-}
-
-function detectFreeMailbox({headers: {from}}: Message): Finding | undefined {
-  if (
-    !from?.host ||
-    !isFreeMailboxHost(from.host) ||
-    !ORGANIZATION_NAME.test(from.displayName)
-  ) {
-    return undefined;
-  }
-  return {
-    code: 'sender_free_mailbox',
-    weight: 2,
-    title: 'It came from a personal email account',
-    detail: `A real company or agency wouldn't write from ${from.host.domain}.`,
-    matchedSubstrings: [from.sourceText],
-  };
-}
-
-function detectUnusualAddress(message: Message): Finding | undefined {
-  const {from} = message.headers;
-  if (!from?.host || classifyHost(from.host) === 'official') {
-    return undefined;
-  }
-  const {host} = from;
-  const isRandom =
-    isRandomLabel(host.label) && !isSenderNamedAfterDomain(message);
-  if (
-    !isRandom &&
-    !THROWAWAY_SUFFIXES.has(host.suffix) &&
-    classifyHost(host) !== 'shared_host' &&
-    host.hasKnownSuffix
-  ) {
-    return undefined;
-  }
-  return {
-    code: 'sender_unusual_address',
-    weight: 1.5,
-    title: "The sender's address looks odd",
-    detail: `${host.domain} doesn't look like an established company's own address.`,
     matchedSubstrings: [from.sourceText],
   };
 }
@@ -194,50 +154,10 @@ function detectAuthenticationFailure({
   };
 }
 
-function hasRoleAddressAndLink(message: Message): boolean {
-  const {from} = message.headers;
-  const nameWords = getNameWords(from?.displayName ?? '');
-  const isPersonalAddress =
-    nameWords.some(word => from?.localPart.toLowerCase().includes(word)) ||
-    /[._][a-z]{3}/.test(from?.localPart ?? '');
-  return (
-    from?.displayName !== '' &&
-    !isPersonalAddress &&
-    getUnverifiedLinks(message).length > 0
-  );
-}
-
-/** The counterpart of `detectUnverifiedLink` for email: bait from an address unrelated to the sender's name. */
-export function detectUnverifiedSender(
-  message: Message,
-  findings: Finding[],
-): Finding | undefined {
-  const {from} = message.headers;
-  if (
-    !from?.host ||
-    !(findings.some(({isLure}) => isLure) || hasRoleAddressAndLink(message)) ||
-    isSenderNamedAfterDomain(message)
-  ) {
-    return undefined;
-  }
-  if (classifyHost(from.host) !== 'unknown' && !isFreeMailboxHost(from.host)) {
-    return undefined;
-  }
-  return {
-    code: 'sender_unusual_address',
-    weight: 1,
-    title: "We don't recognize the sender",
-    detail: `Nothing ties this address at ${from.host.domain} to a company you deal with.`,
-    matchedSubstrings: [from.sourceText],
-  };
-}
-
 export const SENDER_DETECTORS = [
   detectSenderBrandMismatch,
   detectUnrelatedSender,
   detectSenderLookalike,
-  detectFreeMailbox,
-  detectUnusualAddress,
   detectReplyToMismatch,
   detectAuthenticationFailure,
 ];

@@ -9,5 +9,5 @@ export const selectAccountGroups = createSelector(
 );
 
 export function selectScanVerdict(data: AppData): ScanVerdict {
-  return getScanVerdict(selectAccountGroups(data), data.sync.pairing);
+  return getScanVerdict(selectAccountGroups(data), data);
 }

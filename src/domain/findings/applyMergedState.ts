@@ -41,26 +41,28 @@ function getNextFindings(
 function applyFindings(draft: AppData, merge: Merge, now: Date): void {
   const {data, mergedState} = merge;
   const findings = getNextFindings(merge, now);
-  if (findings === data.findings) {
-    return;
+  if (findings !== data.findings) {
+    draft.findings = findings;
   }
-  draft.findings = findings;
-  for (const task of Object.values(data.tasks).filter(
+  const passwordTasks = Object.values(data.tasks).filter(
     ({area}) => area === 'password',
-  )) {
+  );
+  for (const task of passwordTasks) {
     const finding = findings[task.refId];
     if (!finding) {
       delete draft.tasks[task.id];
-    } else if (finding !== data.findings[task.refId]) {
-      // A rescan can change the reuse group that the summary names.
-      const summary = createFindingSummary(
-        findings,
-        finding,
-        mergedState.lastScan,
-      );
-      draft.tasks[task.id] = {...task, summary};
-      setTaskCompletion(draft, task, finding.fixed, now);
+      continue;
     }
+    // The summary also depends on `lastScan` and on the rest of the reuse group.
+    const summary = createFindingSummary(
+      findings,
+      finding,
+      mergedState.lastScan,
+    );
+    if (summary !== task.summary) {
+      draft.tasks[task.id] = {...task, summary};
+    }
+    setTaskCompletion(draft, task, finding.fixed, now);
   }
 }
 

@@ -1,6 +1,6 @@
-import {getRegistrableDomain} from '../../../core/domainNames';
 import type {ScanSummary} from '../../../core/sync/syncState';
 import type {GuideStep} from '../../content/guideStep';
+import {findSignInSite} from '../../content/sign-in/signInSites';
 import type {AppData} from '../appData';
 import type {PasswordFinding} from '../records';
 import type {TaskContent, TaskRef} from '../tasks/taskRecord';
@@ -55,16 +55,26 @@ export function createFindingSummary(
     .join(' ');
 }
 
+/**
+ * The companion may have derived `domain` from an app's package name, which
+ * proves no ownership. Only a URL from the sign-in guides becomes a link.
+ */
 function createChangeStep(domain: string): GuideStep {
   if (domain === '') {
     return {
       text: 'Open Porchlight on your computer to see which login this is. Then change its password to one you use nowhere else.',
     };
   }
-  const text = `Sign in to ${domain} and change your password to one you use nowhere else.`;
-  return getRegistrableDomain(domain) === null
-    ? {text}
-    : {text, link: {label: `Open ${domain}`, url: `https://${domain}`}};
+  const site = findSignInSite(domain);
+  if (site?.links.changePassword) {
+    return {
+      text: `Sign in to ${site.name} and change your password to one you use nowhere else.`,
+      link: {label: `Open ${site.name}`, url: site.links.changePassword},
+    };
+  }
+  return {
+    text: 'Open this account the way you usually do, in its app or from your password manager. Change the password to one you use nowhere else.',
+  };
 }
 
 function createSteps({domain, kind}: PasswordFinding): GuideStep[] {

@@ -1,5 +1,5 @@
+import type {AppData} from '../appData';
 import type {AccountGroups} from './findingAccounts';
-import type {Pairing} from './syncRecord';
 
 /** Only `allFixed` and `clean` are good news. */
 export type ScanVerdict =
@@ -14,7 +14,7 @@ export type ScanVerdict =
 
 export function getScanVerdict(
   {open, fixed}: AccountGroups,
-  pairing: Pairing | undefined,
+  {sync: {pairing}, unreadable}: Pick<AppData, 'sync' | 'unreadable'>,
 ): ScanVerdict {
   if (open.length > 0) {
     return 'open';
@@ -23,7 +23,12 @@ export function getScanVerdict(
     return 'noScan';
   }
   const {loginCount, uncheckedCount, isSample} = pairing.lastScan;
-  if (uncheckedCount > 0 || pairing.omittedFindingCount > 0) {
+  // An unreadable record may have been a finding.
+  if (
+    uncheckedCount > 0 ||
+    pairing.omittedFindingCount > 0 ||
+    unreadable.count > 0
+  ) {
     return 'incomplete';
   }
   if (loginCount === 0) {
@@ -31,6 +36,9 @@ export function getScanVerdict(
   }
   if (isSample) {
     return 'sample';
+  }
+  if (pairing.hasDiscardedMessage) {
+    return 'outOfDate';
   }
   return fixed.length > 0 ? 'allFixed' : 'clean';
 }

@@ -17,10 +17,10 @@ export function useSyncPolling(): void {
     if (!isFocused) {
       return undefined;
     }
-    const sync = (): void => void syncWithDesktop(runtime);
-    sync();
+    const startSync = (): void => void syncWithDesktop(runtime);
+    startSync();
     const timer = isAwaitingScan
-      ? setInterval(sync, POLL_INTERVAL_MS)
+      ? setInterval(startSync, POLL_INTERVAL_MS)
       : undefined;
     return () => clearInterval(timer);
   }, [runtime, isFocused, isAwaitingScan]);

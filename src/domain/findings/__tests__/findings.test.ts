@@ -108,10 +108,20 @@ describe('the fix', () => {
     );
   });
 
-  test('links to the site', () => {
-    expect(getContent('breached:trailmap.test')?.steps[0]?.link?.url).toBe(
-      'https://trailmap.test',
+  test('links to the password page of a site that has a guide', () => {
+    const content = getContent('breached:capitalone.com', [
+      {domain: 'capitalone.com', kind: 'breached', reuseCount: 0},
+    ]);
+
+    expect(content?.steps[0]?.link?.url).toBe(
+      'https://myaccounts.capitalone.com/Security/changePassword',
     );
+  });
+
+  test('has no link to any other domain, which may come from a package name', () => {
+    expect(getContent('breached:trailmap.test')?.steps[0]).toEqual({
+      text: expect.stringContaining('the way you usually do'),
+    });
   });
 
   test('of a login without a site points to the computer', () => {
@@ -154,18 +164,13 @@ describe('the fix', () => {
   });
 });
 
-test.each([
-  [0, 'allFixed'],
-  [1, 'incomplete'],
-])(
-  'with every listed finding fixed and %i omitted, the verdict is %s',
-  (omittedFindingCount, expected) => {
+describe('with every listed finding fixed, the verdict', () => {
+  function createFixedData() {
     const data = createData(
       SAMPLE_FINDINGS.map(finding => ({...finding, fixed: true})),
     );
     addPairing(data, 'pairing-1');
     updatePairing(data, {
-      omittedFindingCount,
       lastScan: {
         scannedAt: UPDATED_AT,
         loginCount: 40,
@@ -173,9 +178,25 @@ test.each([
         isSample: false,
       },
     });
+    return data;
+  }
 
-    expect(
-      getScanVerdict(groupAccounts(data.findings), data.sync.pairing),
-    ).toBe(expected);
-  },
-);
+  test.each([
+    [{}, 'allFixed'],
+    [{omittedFindingCount: 1}, 'incomplete'],
+    [{hasDiscardedMessage: true}, 'outOfDate'],
+  ])('for a pairing with %j is %s', (changes, expected) => {
+    const data = createFixedData();
+    updatePairing(data, changes);
+
+    expect(getScanVerdict(groupAccounts(data.findings), data)).toBe(expected);
+  });
+
+  test('is incomplete while a stored record is unreadable', () => {
+    const data = {...createFixedData(), unreadable: {count: 1}};
+
+    expect(getScanVerdict(groupAccounts(data.findings), data)).toBe(
+      'incomplete',
+    );
+  });
+});

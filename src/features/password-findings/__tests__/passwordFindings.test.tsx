@@ -1,5 +1,9 @@
+import {toBase64} from '@exodus/bytes/base64.js';
+import {utf8fromString} from '@exodus/bytes/utf8.js';
 import {screen} from '@testing-library/react-native';
 import {AxiosError} from 'axios';
+import {deriveChannel} from '../../../../core/sync/channel';
+import {createCipher} from '../../../../core/sync/message';
 import type {ScanSummary} from '../../../../core/sync/syncState';
 import {
   createFindings,
@@ -36,9 +40,9 @@ async function openScan(
   scan: Partial<ScanSummary> = {},
 ) {
   const phone = createTestPhone();
-  const {desktop} = await pairDesktop(phone);
+  const {desktop, pairingCode} = await pairDesktop(phone);
   await desktop.pushFindings(findings, {...REAL_SCAN, ...scan});
-  return {phone, desktop, app: await openFindings(phone)};
+  return {phone, desktop, pairingCode, app: await openFindings(phone)};
 }
 
 test('acceptance check 9: a stand-in desktop finding appears and can be marked fixed', async () => {
@@ -79,6 +83,19 @@ test('a keychain error while pairing is shown', async () => {
   expect(screen.getByText(/couldn't save a pairing code/)).toBeOnTheScreen();
 });
 
+test('a pairing code that could not be read is read again', async () => {
+  const phone = createTestPhone();
+  const app = await openFindings(phone);
+  jest
+    .spyOn(phone.services.secretStore, 'getSecret')
+    .mockRejectedValueOnce(new Error('Locked'));
+
+  await app.press('Pair your computer');
+  await advanceTime(POLL_INTERVAL_MS);
+
+  expect(screen.getByText(CODE_PATTERN)).toBeOnTheScreen();
+});
+
 test('a paired computer without a scan is not a clean result', async () => {
   const phone = createTestPhone();
   await (await pairDesktop(phone)).desktop.sync();
@@ -108,6 +125,30 @@ test('findings beyond the sync limit are counted', async () => {
   expect(
     screen.getByText('2 more problems on your computer'),
   ).toBeOnTheScreen();
+});
+
+test("the list explains Home's higher count", async () => {
+  const {app} = await openScan(SAMPLE_FINDINGS);
+  expect(screen.getByText('7 passwords to change')).toBeOnTheScreen();
+  expect(
+    screen.getByText(/^Home counts 9 problems, because 2 passwords are both/),
+  ).toBeOnTheScreen();
+
+  await app.press('Back');
+  await app.openTab('Home');
+
+  expect(screen.getByLabelText('Password problems: 9 open')).toBeOnTheScreen();
+});
+
+test('a fix stops reading as a sample once a real scan confirms its finding', async () => {
+  const {app, desktop} = await openScan([REUSED_FINDING], {isSample: true});
+  await app.press(/example-shop\.test/);
+  expect(screen.getByText(/This is a sample result/)).toBeOnTheScreen();
+
+  await desktop.pushFindings([], REAL_SCAN);
+  await advanceTime(SYNC_DEBOUNCE_MS);
+
+  expect(screen.queryByText(/This is a sample result/)).toBeNull();
 });
 
 test('a filter hides the other accounts', async () => {
@@ -143,6 +184,27 @@ test('after a failed sync, an earlier clean scan does not read as clean', async 
 
   await openFindings(phone);
 
+  expect(
+    screen.getByRole('heading', {name: 'May be out of date'}),
+  ).toBeOnTheScreen();
+});
+
+test('a message from a newer companion asks for an update and withholds a clean result', async () => {
+  const {phone, pairingCode, app} = await openScan([]);
+  await app.quit();
+  const channel = deriveChannel(pairingCode, 'desktop');
+  const ciphertext = createCipher(channel, 'to-phone').encrypt(
+    utf8fromString(JSON.stringify({formatVersion: 2})),
+  );
+  await phone.services.relay.putMessage(
+    channel.credential,
+    'to-phone',
+    toBase64(ciphertext),
+  );
+
+  await openFindings(phone);
+
+  expect(screen.getByText('Update Porchlight on this phone')).toBeOnTheScreen();
   expect(
     screen.getByRole('heading', {name: 'May be out of date'}),
   ).toBeOnTheScreen();

@@ -8,6 +8,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import type {AppData} from '../../../domain/appData';
 import {toDay} from '../../../domain/dates';
+import type {FindingAccount} from '../../../domain/findings/findingAccounts';
 import {getVerdictAfterFailedSync} from '../../../domain/findings/scanVerdict';
 import {AppText} from '../../../shared/components/AppText';
 import {PageTitle} from '../../../shared/components/Headings';
@@ -62,6 +63,16 @@ function selectScanText(data: AppData, now: Date): string | undefined {
     : undefined;
 }
 
+/** Home and the score count findings, and an account can have two. */
+function describeProblemCount(accounts: FindingAccount[]): string | undefined {
+  const overlapCount = accounts.filter(
+    ({isBreached, isReused}) => isBreached && isReused,
+  ).length;
+  return overlapCount > 0
+    ? `Home counts ${formatCount(accounts.length + overlapCount, 'problem')}, because ${formatCount(overlapCount, 'password is', 'passwords are')} both breached and reused. One change fixes both.`
+    : undefined;
+}
+
 export function ScanHeading(): ReactElement {
   const storedVerdict = useAppData(selectScanVerdict);
   const {problem} = useSyncStatus();
@@ -88,6 +99,7 @@ export function ScanHeading(): ReactElement {
       </StateView>
     );
   }
+  const problemCountText = describeProblemCount(open);
   const totalCount = open.length + fixed.length;
   const progressText = `${formatNumber(fixed.length)} of ${formatNumber(totalCount)} fixed`;
   return (
@@ -107,6 +119,11 @@ export function ScanHeading(): ReactElement {
           maximum={totalCount}
         />
       </View>
+      {problemCountText !== undefined && (
+        <AppText variant="secondary" color="muted">
+          {problemCountText}
+        </AppText>
+      )}
     </View>
   );
 }

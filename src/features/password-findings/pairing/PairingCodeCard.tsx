@@ -8,14 +8,17 @@ import {useSyncStatus} from '../../../shared/hooks/useSyncStatus';
 
 const GROUPS_PER_LINE = 3;
 
-/** A sync reads the same keychain entry and reports its failures, so each new outcome reads it again. */
+/** Returns undefined while loading and null after a failed read, which is retried after each sync. */
 function usePairingCode(): string | null | undefined {
   const {secretStore} = useRuntime().services;
-  const {problem} = useSyncStatus();
+  const syncStatus = useSyncStatus();
   const [code, setCode] = useState<string | null>();
+  const hasCode = typeof code === 'string';
   useEffect(() => {
-    secretStore.getSecret('pairingCode').then(setCode, () => setCode(null));
-  }, [secretStore, problem]);
+    if (!hasCode) {
+      secretStore.getSecret('pairingCode').then(setCode, () => setCode(null));
+    }
+  }, [secretStore, hasCode, syncStatus]);
   return code;
 }
 

@@ -1,5 +1,8 @@
 import {expect, test} from '@playwright/test';
-import {SUGGESTED_QUESTIONS} from '../../src/domain/advisor/suggestedQuestions';
+import {
+  FIX_QUESTIONS,
+  SUGGESTED_QUESTIONS,
+} from '../../src/domain/advisor/suggestedQuestions';
 import {toMonthKey} from '../../src/domain/dates';
 import {addWatchedSite} from '../../src/domain/sites/watchedSites';
 import {SERVER_URL} from '../support/addresses';
@@ -11,6 +14,7 @@ import {
   startTrial,
   submitInvitationCode,
 } from '../support/plans';
+import {PARCEL_SCAM} from '../support/scamCheck';
 
 const QUESTION = 'How do I freeze my credit?';
 
@@ -142,7 +146,9 @@ test('a tier from the developer panel survives a relaunch', async ({page}) => {
   await expect(getVisibleText(page, '29 of 30 questions left')).toBeVisible();
 });
 
-test('the guides answer every suggested question', async ({request}) => {
+test('the guides answer every suggested and prefilled question', async ({
+  request,
+}) => {
   const tokenResponse = await request.post(`${SERVER_URL}/access-tokens`, {
     data: {installId: crypto.randomUUID(), grantType: 'trial'},
   });
@@ -151,16 +157,27 @@ test('the guides answer every suggested question', async ({request}) => {
     Authorization: `Bearer ${accessToken}`,
     'X-Month-Key': toMonthKey(new Date()),
   };
+  const suggestions = Object.entries(SUGGESTED_QUESTIONS).flatMap(
+    ([tab, questions]) => questions.map(question => ({question, tab})),
+  );
+  const fixQuestions = Object.values(FIX_QUESTIONS).map(area => ({
+    question: area.advisorQuestion,
+    tab: area.advisorTab,
+  }));
+  const verdictQuestions = [PARCEL_SCAM, 'See you at lunch on Friday'].flatMap(
+    pasted =>
+      ['What should I do about this message?', ...SUGGESTED_QUESTIONS.Scam].map(
+        question => ({question, tab: 'Scam', pasted}),
+      ),
+  );
 
-  for (const [tab, questions] of Object.entries(SUGGESTED_QUESTIONS)) {
-    for (const question of questions) {
-      const response = await request.post(`${SERVER_URL}/advisor`, {
-        headers,
-        data: {question, tab},
-      });
-      expect
-        .soft(await response.json(), question)
-        .toMatchObject({isRefusal: false});
-    }
+  for (const data of [...suggestions, ...fixQuestions, ...verdictQuestions]) {
+    const response = await request.post(`${SERVER_URL}/advisor`, {
+      headers,
+      data,
+    });
+    expect
+      .soft(await response.json(), data.question)
+      .toMatchObject({isRefusal: false});
   }
 });

@@ -75,3 +75,28 @@ test('waiting for an answer', async ({page}) => {
   await sendQuestion(page, QUESTION);
   await capturePhone(page, 'advisor-loading');
 });
+
+test('an answer from a model', async ({page}) => {
+  await openPhone(page);
+  await startTrial(page);
+  await openTab(page, 'Advisor');
+  await page.route(ADVISOR_URL, route =>
+    route.fulfill({
+      json: {
+        answer: [
+          'You can usually get the account back. Start now.',
+          '1. Use "Forgot password" on your email provider\'s sign-in page.',
+          '2. Choose a new password and sign out of every other device.',
+          '3. Remove any forwarding rule or recovery address you did not add.',
+          'Then warn your contacts about messages from that address.',
+        ].join('\n'),
+        answerSource: 'model',
+        isRefusal: false,
+        remainingQuestionCount: 149,
+      },
+    }),
+  );
+  await sendQuestion(page, QUESTION);
+  await expect(getVisibleText(page, 'Written by AI')).toBeVisible();
+  await capturePhone(page, 'advisor-model-answer');
+});

@@ -1,8 +1,9 @@
-import {test} from '@playwright/test';
+import {expect, test, type Page} from '@playwright/test';
 import {toMonthKey} from '../../src/domain/dates';
 import {capturePhone} from '../support/capturePhone';
 import {
   checkEmail,
+  getVisibleText,
   openPhone,
   openTab,
   press,
@@ -14,6 +15,18 @@ import {
   submitInvitationCode,
 } from '../support/plans';
 import {openScamCheck, PARCEL_SCAM, submitMessage} from '../support/scamCheck';
+
+const SEATS_URL = '**/api/family-seats';
+
+/** The server does not know the seeded seat, so token requests are blocked. */
+async function openMemberPhone(page: Page, expiresAt: string) {
+  await page.route('**/api/access-tokens', route => route.abort());
+  await openPhone(page, {
+    seed: ({plan}) => {
+      plan.familySeat = {state: 'joined', expiresAt};
+    },
+  });
+}
 
 test('the Paywall and its outcomes', async ({page}) => {
   await openPhone(page);
@@ -82,4 +95,40 @@ test('a family', async ({page: owner, browser}) => {
   await press(member, /^Join a family plan/);
   await capturePhone(member, 'family-revoked');
   await member.context().close();
+});
+
+test('a family that loads and fills up', async ({page}) => {
+  await openPhone(page);
+  await buyPlan(page, 'Family');
+  await page.route(SEATS_URL, () => {});
+  await press(page, 'Invite your family');
+  await capturePhone(page, 'family-loading');
+  await press(page, 'Back');
+  await page.unroute(SEATS_URL);
+  await openTab(page, 'Settings');
+  await press(page, /^Your family/);
+  for (let index = 0; index < 4; index++) {
+    await createInvitation(page);
+    await press(page, 'Close');
+  }
+  await expect(getVisibleText(page, '5 of 5 seats in use')).toBeVisible();
+  await capturePhone(page, 'family-full');
+});
+
+test("a member's Paywall and leaving", async ({page}) => {
+  await openMemberPhone(page, '2999-01-01T00:00:00.000Z');
+  await press(page, 'Family plan');
+  await capturePhone(page, 'paywall-member');
+  await press(page, /^Your family/);
+  await press(page, 'Leave this plan');
+  await capturePhone(page, 'family-leave');
+});
+
+test('a lapsed member with nothing to restore', async ({page}) => {
+  await openMemberPhone(page, '2020-01-01T00:00:00.000Z');
+  await press(page, 'Free plan');
+  await press(page, /^Restore purchases/);
+  await capturePhone(page, 'paywall-nothing-to-restore');
+  await press(page, /^Join a family plan/);
+  await capturePhone(page, 'family-lapsed');
 });

@@ -8,6 +8,7 @@ import Snowflake from 'lucide-react-native/icons/snowflake';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import type {TaskArea} from '../../core/records';
 import type {AdvisorTab} from '../domain/advisor/advisorRecords';
+import {FIX_QUESTIONS} from '../domain/advisor/suggestedQuestions';
 import type {Tone} from './theme/tones';
 
 type AreaDisplay = {
@@ -16,7 +17,6 @@ type AreaDisplay = {
   icon: LucideIcon;
   tone: Tone;
   advisorTab: AdvisorTab;
-  /** General on purpose: a prefilled question holds no stored detail. */
   advisorQuestion: string;
 };
 
@@ -26,55 +26,48 @@ export const AREAS: Record<TaskArea, AreaDisplay> = {
     pluralName: 'Email breaches',
     icon: MailWarning,
     tone: 'danger',
-    advisorTab: 'Email',
-    advisorQuestion: 'My email was found in a data breach. What should I do?',
+    ...FIX_QUESTIONS.email,
   },
   site: {
     singularName: 'Site breach',
     pluralName: 'Site breaches',
     icon: Globe,
     tone: 'danger',
-    advisorTab: 'Sites',
-    advisorQuestion: 'A site I use had a data breach. What should I do?',
+    ...FIX_QUESTIONS.site,
   },
   scam: {
     singularName: 'Scam',
     pluralName: 'Scams',
     icon: MessageSquareWarning,
     tone: 'danger',
-    advisorTab: 'Scam',
-    advisorQuestion: 'How do I report a scam?',
+    ...FIX_QUESTIONS.scam,
   },
   password: {
     singularName: 'Password',
-    pluralName: 'Passwords',
+    pluralName: 'Password problems',
     icon: KeyRound,
     tone: 'warning',
-    advisorTab: 'Passwords',
-    advisorQuestion: 'How do I choose a strong new password?',
+    ...FIX_QUESTIONS.password,
   },
   freeze: {
     singularName: 'Credit freeze',
     pluralName: 'Credit freezes',
     icon: Snowflake,
     tone: 'accent',
-    advisorTab: 'Freeze',
-    advisorQuestion: 'How do I freeze my credit?',
+    ...FIX_QUESTIONS.freeze,
   },
   mfa: {
     singularName: 'Stronger sign-in',
     pluralName: 'Stronger sign-in',
     icon: FingerprintPattern,
     tone: 'warning',
-    advisorTab: 'Sign-in',
-    advisorQuestion: 'How do I turn on two-step sign-in?',
+    ...FIX_QUESTIONS.mfa,
   },
   broker: {
     singularName: 'Data broker',
     pluralName: 'Data brokers',
     icon: UserSearch,
     tone: 'success',
-    advisorTab: 'Brokers',
-    advisorQuestion: 'How do I get removed from a people-search site?',
+    ...FIX_QUESTIONS.broker,
   },
 };

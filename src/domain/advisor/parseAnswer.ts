@@ -6,17 +6,41 @@ export type ParsedAnswer = {
 
 const STEP_NUMBER_PATTERN = /^\d{1,2}[.)]\s+/;
 
-/** Splits plain text into paragraphs around its numbered steps. A line between two steps continues the first. */
+function isStepLine(line: string): boolean {
+  return STEP_NUMBER_PATTERN.test(line);
+}
+
+/**
+ * Splits plain text into paragraphs around its numbered steps. A line between
+ * two steps continues the first. Text that is not numbered 1, 2, 3 stays as
+ * paragraphs, because renumbering would join alternative lists into one.
+ */
 export function parseAnswer(text: string): ParsedAnswer {
+  const lines = text
+    .split('\n')
+    .map(line => line.trim())
+    .filter(line => line !== '');
+  const isSingleList = lines
+    .filter(isStepLine)
+    .every((line, index) => parseInt(line, 10) === index + 1);
+  if (!isSingleList) {
+    return {opening: lines, steps: [], closing: []};
+  }
   const opening: string[] = [];
-  const stepLines: string[][] = [];
-  for (const line of text.split('\n').map(rawLine => rawLine.trim())) {
-    if (STEP_NUMBER_PATTERN.test(line)) {
-      stepLines.push([line.replace(STEP_NUMBER_PATTERN, '')]);
-    } else if (line !== '') {
-      (stepLines[stepLines.length - 1] ?? opening).push(line);
+  const steps: string[] = [];
+  let trailingLines: string[] = [];
+  for (const line of lines) {
+    if (isStepLine(line)) {
+      if (trailingLines.length > 0) {
+        steps[steps.length - 1] += `\n${trailingLines.join('\n')}`;
+      }
+      trailingLines = [];
+      steps.push(line.replace(STEP_NUMBER_PATTERN, ''));
+    } else if (steps.length === 0) {
+      opening.push(line);
+    } else {
+      trailingLines.push(line);
     }
   }
-  const closing = stepLines[stepLines.length - 1]?.splice(1) ?? [];
-  return {opening, steps: stepLines.map(lines => lines.join('\n')), closing};
+  return {opening, steps, closing: trailingLines};
 }

@@ -1,3 +1,4 @@
+import type {TaskArea} from '../../../core/records';
 import type {AdvisorTab} from './advisorRecords';
 
 /** Fixed text, so that a suggestion never carries a stored detail. */
@@ -62,4 +63,39 @@ export const SUGGESTED_QUESTIONS: Record<AdvisorTab, readonly string[]> = {
     'How do authenticator apps work?',
     'Are text message codes safe enough?',
   ],
+};
+
+/** Prefilled by a fix's "Ask advisor". Fixed text, like the suggestions. */
+export const FIX_QUESTIONS: Record<
+  TaskArea,
+  {advisorTab: AdvisorTab; advisorQuestion: string}
+> = {
+  email: {
+    advisorTab: 'Email',
+    advisorQuestion: 'My email was found in a data breach. What should I do?',
+  },
+  site: {
+    advisorTab: 'Sites',
+    advisorQuestion: 'A site I use had a data breach. What should I do?',
+  },
+  scam: {
+    advisorTab: 'Scam',
+    advisorQuestion: 'How do I report a scam?',
+  },
+  password: {
+    advisorTab: 'Passwords',
+    advisorQuestion: 'How do I choose a strong new password?',
+  },
+  freeze: {
+    advisorTab: 'Freeze',
+    advisorQuestion: 'How do I freeze my credit?',
+  },
+  mfa: {
+    advisorTab: 'Sign-in',
+    advisorQuestion: 'How do I turn on two-step sign-in?',
+  },
+  broker: {
+    advisorTab: 'Brokers',
+    advisorQuestion: 'How do I get removed from a people-search site?',
+  },
 };

@@ -1,4 +1,5 @@
 import type {AppData} from '../appData';
+import {toDay} from '../dates';
 import {ADVISOR_LIMITS, FREE_QUESTIONS_PER_INSTALL} from './planLimits';
 import {getCurrentUsage, getQuotaResetDay} from './quotas';
 import {resolveEntitlement} from './resolveEntitlement';
@@ -9,6 +10,8 @@ export type AdvisorQuota = {
   questionLimit: number;
   remainingCount: number;
   resetDay: string;
+  /** True when no more questions arrive on `resetDay`, because the trial is over by then. */
+  doesTrialEndBeforeReset: boolean;
   /** Whether a purchase would give more questions. */
   hasUpgrade: boolean;
 };
@@ -18,7 +21,10 @@ export function getAdvisorQuota(
   now: Date,
   hasPastedItem: boolean = false,
 ): AdvisorQuota {
-  const {grantType, advisorLimit} = resolveEntitlement(data.plan, now);
+  const {grantType, advisorLimit, trialEndsAt} = resolveEntitlement(
+    data.plan,
+    now,
+  );
   const resetDay = getQuotaResetDay(now);
   if (grantType === 'free') {
     const questionLimit = hasPastedItem ? FREE_QUESTIONS_PER_INSTALL : 0;
@@ -28,6 +34,7 @@ export function getAdvisorQuota(
       questionLimit,
       remainingCount,
       resetDay,
+      doesTrialEndBeforeReset: false,
       hasUpgrade: true,
     };
   }
@@ -41,6 +48,8 @@ export function getAdvisorQuota(
     questionLimit: advisorLimit,
     remainingCount: Math.max(0, advisorLimit - usedCount),
     resetDay,
+    doesTrialEndBeforeReset:
+      trialEndsAt !== undefined && toDay(new Date(trialEndsAt)) < resetDay,
     hasUpgrade: grantType === 'trial' || advisorLimit < ADVISOR_LIMITS.premium,
   };
 }

@@ -25,6 +25,8 @@ export function applyGrantRefusal(
       now,
     );
   } else if (code === 'seat_not_found') {
-    plan.familySeat = {state: 'revoked'};
+    // The server also deletes the seats of a plan that ended, which is not a revocation.
+    const hasPlanEnded = plan.familySeat.expiresAt <= now.toISOString();
+    plan.familySeat = hasPlanEnded ? undefined : {state: 'revoked'};
   }
 }

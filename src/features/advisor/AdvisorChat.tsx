@@ -35,7 +35,7 @@ export function AdvisorChat({context, isTab}: Props): ReactElement {
     form.pendingQuestion === undefined &&
     !isAtMonthlyLimit;
   const clearButton = visibleMessages.length + hiddenCount > 0 && (
-    <ClearHistoryButton onClear={history.clear} />
+    <ClearHistoryButton onClear={history.clearMessages} />
   );
 
   return (
@@ -64,7 +64,7 @@ export function AdvisorChat({context, isTab}: Props): ReactElement {
           <Button
             variant="text"
             label="Show earlier questions"
-            onPress={history.showEarlier}
+            onPress={history.showEarlierMessages}
           />
         )}
         {hasIntro && (

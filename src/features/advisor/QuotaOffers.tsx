@@ -6,7 +6,7 @@ import {canStartTrial} from '../../domain/plans/trial';
 import {Button} from '../../shared/components/Button';
 import {Notice} from '../../shared/components/Notice';
 import {TextLink} from '../../shared/components/TextLink';
-import {formatResetDay} from '../../shared/formatting/plans';
+import {formatQuestionReset} from '../../shared/formatting/plans';
 import {useAnnouncement} from '../../shared/hooks/useAnnouncement';
 import {useAppData} from '../../shared/hooks/useAppData';
 import {useAppNavigation} from '../../shared/hooks/useAppNavigation';
@@ -31,7 +31,7 @@ export function PlanOffer(): ReactElement {
 export function QuotaNotice({quota}: {quota: AdvisorQuota}): ReactElement {
   const openPaywall = useOpenPaywall();
   const title = `That's all ${quota.questionLimit} questions for this month`;
-  const text = `They reset on ${formatResetDay(quota.resetDay)}. Your fixes and guides still work.`;
+  const text = `${formatQuestionReset(quota)} Your fixes and guides still work.`;
   useAnnouncement(`${title}. ${text}`);
   return (
     <Notice icon={Hourglass} tone="warning" title={title} text={text}>

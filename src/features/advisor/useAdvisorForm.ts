@@ -24,7 +24,7 @@ const resolver = yupResolver(object({question: questionSchema}));
 
 export type AdvisorForm = Pick<UseFormReturn<{question: string}>, 'control'> & {
   setQuestion: (question: string) => void;
-  submit: () => void;
+  submitQuestion: () => void;
   /** The masked question, while its answer is awaited. */
   pendingQuestion: string | undefined;
   failure: RequestFailure | undefined;
@@ -65,7 +65,7 @@ export function useAdvisorForm({
   return {
     control,
     setQuestion: question => reset({question}),
-    submit: () => void submitForm(),
+    submitQuestion: () => void submitForm(),
     pendingQuestion: ask.isPending ? sentQuestion : undefined,
     failure: ask.failure,
   };

@@ -13,8 +13,8 @@ const PAGE_MESSAGE_COUNT = 10;
 export type AdvisorHistory = {
   visibleMessages: AdvisorMessage[];
   hiddenCount: number;
-  showEarlier: () => void;
-  clear: () => void;
+  showEarlierMessages: () => void;
+  clearMessages: () => void;
 };
 
 /** Shows the messages added since the screen opened and, with `showsLatestPage`, one page before them. */
@@ -33,8 +33,8 @@ export function useAdvisorHistory(showsLatestPage: boolean): AdvisorHistory {
   return {
     visibleMessages: messages.slice(hiddenCount),
     hiddenCount,
-    showEarlier: () =>
+    showEarlierMessages: () =>
       setLastHiddenId(messages[hiddenCount - 1 - PAGE_MESSAGE_COUNT]?.id),
-    clear: () => store.update(clearAdvisorHistory),
+    clearMessages: () => store.update(clearAdvisorHistory),
   };
 }

@@ -4,12 +4,13 @@ import Users from 'lucide-react-native/icons/users';
 import type {ReactElement} from 'react';
 import type {AppData} from '../../domain/appData';
 import {getAdvisorQuota} from '../../domain/plans/advisorQuota';
-import {getFamilyRole, type FamilyRole} from '../../domain/plans/family';
+import {getFamilyRole} from '../../domain/plans/family';
 import {canCheckEmail, canCheckScam} from '../../domain/plans/quotas';
 import {Divider} from '../../shared/components/Card';
 import {IconTile} from '../../shared/components/IconTile';
 import {ListRow} from '../../shared/components/ListRow';
 import {
+  FAMILY_ROW_TEXTS,
   formatAdvisorQuota,
   formatPlanName,
   formatPlanTerm,
@@ -19,20 +20,6 @@ import {useAppData} from '../../shared/hooks/useAppData';
 import {useAppNavigation} from '../../shared/hooks/useAppNavigation';
 
 type RowText = {title: string; subtitle: string};
-
-const FAMILY_ROWS: Record<FamilyRole, RowText> = {
-  owner: {title: 'Your family', subtitle: 'Invite or remove people'},
-  member: {title: 'Your family', subtitle: "You're a member"},
-  lapsed: {
-    title: 'Join a family plan',
-    subtitle: 'The plan you were in has ended',
-  },
-  revoked: {
-    title: 'Join a family plan',
-    subtitle: 'You were removed from a plan',
-  },
-  none: {title: 'Join a family plan', subtitle: 'Enter an invitation code'},
-};
 
 function getUsageRow(data: AppData, now: Date): RowText {
   const quota = getAdvisorQuota(data, now);
@@ -67,7 +54,7 @@ export function PlanSettingsRows(): ReactElement {
       <ListRow {...usageRow} leading={<IconTile icon={Gauge} />} />
       <Divider />
       <ListRow
-        {...FAMILY_ROWS[familyRole]}
+        {...FAMILY_ROW_TEXTS[familyRole]}
         leading={<IconTile icon={Users} />}
         onPress={() => navigation.navigate('Family')}
       />

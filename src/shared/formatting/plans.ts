@@ -1,6 +1,7 @@
 import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
 import type {AdvisorQuota} from '../../domain/plans/advisorQuota';
+import type {FamilyRole} from '../../domain/plans/family';
 import {TIER_NAMES} from '../../domain/plans/planLimits';
 import type {Plan} from '../../domain/plans/planRecords';
 import {resolveEntitlement} from '../../domain/plans/resolveEntitlement';
@@ -10,6 +11,24 @@ import {
 } from '../../domain/plans/trial';
 import {formatCount} from './counts';
 import {formatDate} from './dates';
+
+/** The row that opens the Family screen. */
+export const FAMILY_ROW_TEXTS: Record<
+  FamilyRole,
+  {title: string; subtitle: string}
+> = {
+  owner: {title: 'Your family', subtitle: 'Invite or remove people'},
+  member: {title: 'Your family', subtitle: "You're a member"},
+  lapsed: {
+    title: 'Join a family plan',
+    subtitle: 'The plan you were in has ended',
+  },
+  revoked: {
+    title: 'Join a family plan',
+    subtitle: 'You were removed from a plan',
+  },
+  none: {title: 'Join a family plan', subtitle: 'Enter an invitation code'},
+};
 
 /** "February 1" */
 export function formatResetDay(day: string): string {
@@ -49,6 +68,7 @@ export function formatAdvisorQuota({
   remainingCount,
   questionLimit,
   resetDay,
+  doesTrialEndBeforeReset,
 }: AdvisorQuota): string {
   if (questionLimit === 0) {
     return 'Included with every paid plan';
@@ -58,7 +78,20 @@ export function formatAdvisorQuota({
       ? 'One free question about this message'
       : "You've used your free question";
   }
-  return remainingCount > 0
-    ? `${remainingCount} of ${questionLimit} questions left this month`
+  if (remainingCount > 0) {
+    return `${remainingCount} of ${questionLimit} questions left this month`;
+  }
+  return doesTrialEndBeforeReset
+    ? 'No questions left in your trial'
     : `No questions left until ${formatResetDay(resetDay)}`;
+}
+
+/** "They reset on February 1." */
+export function formatQuestionReset({
+  resetDay,
+  doesTrialEndBeforeReset,
+}: AdvisorQuota): string {
+  return doesTrialEndBeforeReset
+    ? 'Your trial ends before they reset.'
+    : `They reset on ${formatResetDay(resetDay)}.`;
 }

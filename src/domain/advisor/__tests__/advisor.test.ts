@@ -15,6 +15,16 @@ test('splits an answer into its opening, steps and closing', () => {
   });
 });
 
+test('two numbered lists keep their own numbers', () => {
+  const lines = ['If you paid:', '1. Call.', 'If not:', '1. Delete it.'];
+
+  expect(parseAnswer(lines.join('\n'))).toEqual({
+    opening: lines,
+    steps: [],
+    closing: [],
+  });
+});
+
 test('a line that starts with a decimal number is not a step', () => {
   expect(parseAnswer('2.5 million people were affected.').steps).toEqual([]);
 });

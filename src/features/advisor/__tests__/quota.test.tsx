@@ -60,6 +60,22 @@ test('Premium at its limit is told the reset day and offered no upgrade', async 
   expect(screen.queryByText('Upgrade for more')).toBeNull();
 });
 
+test.each([
+  [10, 'No questions left in your trial'],
+  [28, 'No questions left until February 1'],
+])(
+  'a trial that started on January %i and is at its limit reads "%s"',
+  async (day, expected) => {
+    jest.setSystemTime(new Date(2027, 0, day, 12));
+    const phone = createPlanPhone('free', 150);
+    phone.services.billing.setTrial(7);
+
+    await openAdvisorTab(phone);
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  },
+);
+
 test('a free user is offered the trial, which opens the chat', async () => {
   const app = await openAdvisorTab(createPlanPhone());
   expect(screen.queryByLabelText('Your question')).toBeNull();

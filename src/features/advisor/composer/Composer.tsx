@@ -58,7 +58,7 @@ export function Composer({form, context, canSend}: Props): ReactElement {
         <SpringPressable
           aria-label="Send"
           disabled={isSendDisabled}
-          onPress={form.submit}>
+          onPress={form.submitQuestion}>
           <View
             className={clsx(
               'h-[52px] w-[52px] items-center justify-center rounded-button bg-accent',

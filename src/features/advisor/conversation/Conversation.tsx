@@ -68,7 +68,7 @@ export function Conversation({
               FAILURE_CONSEQUENCES[failure.code ?? ''] ??
               "Your question is still below, and it wasn't counted."
             }>
-            <TextLink label="Try again" onPress={form.submit} />
+            <TextLink label="Try again" onPress={form.submitQuestion} />
           </FailureNotice>
         </ScrollAnchor>
       )}

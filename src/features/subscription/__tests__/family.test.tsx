@@ -4,6 +4,7 @@ import {launchApp} from '../../../__tests__/support/launchApp';
 import {
   createErrorReply,
   createPlanPhone,
+  TOKEN_ROUTE,
   type PlanPhone,
 } from '../../../__tests__/support/planServer';
 
@@ -47,6 +48,17 @@ describe('the owner', () => {
       expect.objectContaining({message: expect.stringContaining(CODE)}),
     );
     expect(screen.getByText('2 of 5 seats in use')).toBeOnTheScreen();
+  });
+
+  test('cannot open a second sheet while an invitation is pending', async () => {
+    const phone = createOwnerPhone([2]);
+    phone.backend.setRoute('POST /family-seats', () => new Promise(() => {}));
+    const app = await openFamily(phone);
+    await app.press('Invite someone');
+
+    await app.press('Remove Person 3');
+
+    expect(screen.queryByText('Remove Person 3?')).toBeNull();
   });
 
   test('cannot invite a sixth person', async () => {
@@ -107,6 +119,14 @@ describe('a member', () => {
     expect(screen.getByText("You're in a family plan")).toBeOnTheScreen();
   });
 
+  test('joins by pasting the whole invitation message', async () => {
+    const {phone} = await submitCode(`Join my plan. Enter this code: ${CODE}`);
+
+    expect(phone.backend.getRequests(REDEEM_ROUTE)[0]?.body).toMatchObject({
+      invitationCode: '7G2K0QWDM4XE91TB',
+    });
+  });
+
   test('gets an inline error for a short code, which is not sent', async () => {
     const {phone} = await submitCode('7G2K');
 
@@ -149,3 +169,28 @@ describe('a member', () => {
     expect(app.getData().plan.familySeat).toBeUndefined();
   });
 });
+
+test.each([
+  [
+    'an active plan',
+    '2999-01-01T00:00:00.000Z',
+    'You were removed from a plan',
+  ],
+  ['an ended plan', '2020-01-01T00:00:00.000Z', 'Enter an invitation code'],
+])(
+  'Settings explains a deleted seat of %s',
+  async (_name, expiresAt, expected) => {
+    const phone = createPlanPhone();
+    await phone.seed(({plan}) => {
+      plan.familySeat = {state: 'joined', expiresAt};
+    });
+    phone.backend.setRoute(TOKEN_ROUTE, () =>
+      createErrorReply(403, 'seat_not_found'),
+    );
+    const app = await launchApp(phone);
+
+    await app.openTab('Settings');
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  },
+);

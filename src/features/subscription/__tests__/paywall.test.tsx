@@ -4,6 +4,7 @@ import {
   createPlanPhone,
   type PlanPhone,
 } from '../../../__tests__/support/planServer';
+import {createUnavailableBilling} from '../../../services/unavailableBilling';
 import {refreshEntitlement} from '../../../store/actions/planActions';
 
 async function openPaywall(phone: PlanPhone) {
@@ -143,4 +144,51 @@ test('Settings shows the plan and its remaining questions', async () => {
   expect(
     screen.getByText('26 of 30 questions left this month'),
   ).toBeOnTheScreen();
+});
+
+describe("with the release entry's billing", () => {
+  const SUBSCRIPTIONS_URL = 'https://store.test/subscriptions';
+
+  function createReleasePhone() {
+    const phone = createPlanPhone();
+    const {billing, linkOpener} = phone.services;
+    Object.assign(
+      billing,
+      createUnavailableBilling(linkOpener, SUBSCRIPTIONS_URL),
+    );
+    return phone;
+  }
+
+  test.each([/^Get Premium/, /^Restore purchases/])(
+    '%s says that purchases are unavailable',
+    async name => {
+      const app = await openPaywall(createReleasePhone());
+
+      await app.press(name);
+
+      expect(screen.getByText("Purchases aren't available")).toBeOnTheScreen();
+    },
+  );
+
+  test('the trial survives a relaunch', async () => {
+    const phone = createReleasePhone();
+    const firstRun = await openPaywall(phone);
+    await firstRun.press('Start 7-day free trial');
+    await firstRun.quit();
+
+    await launchApp(phone);
+
+    expect(screen.getByText('Trial · 7 days left')).toBeOnTheScreen();
+  });
+
+  test("manage opens the store's page", async () => {
+    const phone = createReleasePhone();
+    const app = await openPaywall(phone);
+
+    await app.press(/^Manage subscription/);
+
+    expect(phone.services.linkOpener.openUrl).toHaveBeenCalledWith(
+      SUBSCRIPTIONS_URL,
+    );
+  });
 });

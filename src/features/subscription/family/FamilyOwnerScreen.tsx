@@ -30,6 +30,13 @@ export function FamilyOwnerScreen(): ReactElement {
     load.run();
   }
 
+  function confirmRevocation(seat: FamilySeat): void {
+    // iOS cannot present the invitation's sheet over this one, and the code is shown only once.
+    if (!invite.isPending) {
+      setSeatToRevoke(seat);
+    }
+  }
+
   return (
     <Screen
       title="Family"
@@ -58,7 +65,9 @@ export function FamilyOwnerScreen(): ReactElement {
           <TextLink label="Try again" onPress={reloadSeats} />
         </FailureNotice>
       )}
-      {seatList && <SeatList seatList={seatList} onRevoke={setSeatToRevoke} />}
+      {seatList && (
+        <SeatList seatList={seatList} onRevoke={confirmRevocation} />
+      )}
       {!seatList && !load.failure && (
         <SkeletonRows label="Loading your family" />
       )}

@@ -27,7 +27,7 @@ type Props = {choice: PlanChoice; actions: PaywallActions};
 
 export function PaywallFooter({
   choice: {tier, period},
-  actions: {run, pendingAction},
+  actions: {runAction, pendingAction},
 }: Props): ReactElement {
   const hasTrial = useAppData(({plan}, now) => canStartTrial(plan, now));
   const purchasedTier = useAppData(({plan}, now) =>
@@ -41,7 +41,7 @@ export function PaywallFooter({
       <Button
         label="Change billing or cancel"
         isLoading={pendingAction === 'manage'}
-        onPress={() => run('manage')}
+        onPress={() => runAction('manage')}
       />
     );
   }
@@ -55,7 +55,7 @@ export function PaywallFooter({
           <Button
             label={`Start ${TRIAL_DAY_COUNT}-day free trial`}
             isLoading={pendingAction === 'trial'}
-            onPress={() => run('trial')}
+            onPress={() => runAction('trial')}
           />
           <FooterNote text="No payment. It ends by itself." />
         </>
@@ -64,7 +64,7 @@ export function PaywallFooter({
         variant={hasTrial || isMember ? 'text' : 'primary'}
         label={`Get ${TIER_NAMES[tier]} · ${formatPrice(tier, period)} ${PERIOD_LABELS[period]}`}
         isLoading={pendingAction === 'purchase'}
-        onPress={() => run('purchase')}
+        onPress={() => runAction('purchase')}
       />
     </>
   );

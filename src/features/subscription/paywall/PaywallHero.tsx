@@ -9,6 +9,7 @@ import {Logo} from '../../../shared/components/Logo';
 import {
   formatPlanName,
   formatPlanTerm,
+  formatQuestionReset,
   formatResetDay,
 } from '../../../shared/formatting/plans';
 import {useAppData} from '../../../shared/hooks/useAppData';
@@ -19,16 +20,13 @@ function getHeroText(
   now: Date,
   reason: PaywallReason | undefined,
 ): {title: string; text: string} {
-  const {isFree, questionLimit, remainingCount, resetDay} = getAdvisorQuota(
-    data,
-    now,
-  );
-  const resetText = formatResetDay(resetDay);
+  const quota = getAdvisorQuota(data, now);
+  const {isFree, questionLimit, remainingCount, resetDay} = quota;
   if (!isFree) {
     return reason === 'advisorQuota' && remainingCount === 0
       ? {
           title: `You've used all ${questionLimit} questions this month`,
-          text: `They reset on ${resetText}. Upgrade to Premium for ${ADVISOR_LIMITS.premium} a month.`,
+          text: `${formatQuestionReset(quota)} Upgrade to Premium for ${ADVISOR_LIMITS.premium} a month.`,
         }
       : {
           title: formatPlanName(data.plan, now),
@@ -39,7 +37,7 @@ function getHeroText(
     case 'emailQuota':
       return {
         title: "You've used this month's free email check",
-        text: `Your next one is on ${resetText}. With a plan, there's no limit.`,
+        text: `Your next one is on ${formatResetDay(resetDay)}. With a plan, there's no limit.`,
       };
     case 'scamQuota':
       return {

@@ -16,7 +16,7 @@ export type PaywallOutcome =
 
 export type PaywallActions = {
   /** One action runs at a time. */
-  run: (action: PaywallAction) => void;
+  runAction: (action: PaywallAction) => void;
   pendingAction: PaywallAction | undefined;
   lastAction: PaywallAction | undefined;
   outcome: PaywallOutcome | undefined;
@@ -54,7 +54,7 @@ export function usePaywallActions({tier, period}: PlanChoice): PaywallActions {
   );
 
   return {
-    run,
+    runAction: run,
     pendingAction: isPending ? lastAction : undefined,
     lastAction,
     outcome,

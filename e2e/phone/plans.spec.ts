@@ -2,6 +2,7 @@ import {expect, test} from '@playwright/test';
 import {
   FIX_QUESTIONS,
   SUGGESTED_QUESTIONS,
+  VERDICT_QUESTION,
 } from '../../src/domain/advisor/suggestedQuestions';
 import {toMonthKey} from '../../src/domain/dates';
 import {addWatchedSite} from '../../src/domain/sites/watchedSites';
@@ -166,9 +167,11 @@ test('the guides answer every suggested and prefilled question', async ({
   }));
   const verdictQuestions = [PARCEL_SCAM, 'See you at lunch on Friday'].flatMap(
     pasted =>
-      ['What should I do about this message?', ...SUGGESTED_QUESTIONS.Scam].map(
-        question => ({question, tab: 'Scam', pasted}),
-      ),
+      [VERDICT_QUESTION, ...SUGGESTED_QUESTIONS.Scam].map(question => ({
+        question,
+        tab: 'Scam',
+        pasted,
+      })),
   );
 
   for (const data of [...suggestions, ...fixQuestions, ...verdictQuestions]) {

@@ -1,5 +1,6 @@
 import {string} from 'yup';
 import {maskSecrets} from '../masking/maskSecrets';
+import {unwrapRedirects} from '../masking/unwrapRedirects';
 import type {AdvisorRequest} from './advisorRecords';
 
 const MAX_QUESTION_LENGTH = 2000;
@@ -26,6 +27,6 @@ export function maskAdvisorRequest({
   return {
     question: maskSecrets(question.trim()),
     tab,
-    pasted: pastedText ? maskSecrets(pastedText) : undefined,
+    pasted: pastedText ? maskSecrets(unwrapRedirects(pastedText)) : undefined,
   };
 }

@@ -99,3 +99,6 @@ export const FIX_QUESTIONS: Record<
     advisorQuestion: 'How do I get removed from a people-search site?',
   },
 };
+
+/** Prefilled by "Ask advisor about this" on a scam verdict. */
+export const VERDICT_QUESTION = 'What should I do about this message?';

@@ -24,3 +24,17 @@ export const syncRecordSchema = v.object({
 export type SyncRecord = v.InferOutput<typeof syncRecordSchema>;
 
 export const INITIAL_SYNC_RECORD: SyncRecord = {};
+
+/** Forgets the last scan and asks the companion for its state again, after stored findings may have been lost. */
+export function requestFullSync(sync: SyncRecord): SyncRecord {
+  const {pairing} = sync;
+  if (!pairing) {
+    return sync;
+  }
+  const progress = {
+    ...pairing.progress,
+    lastReceivedSequence: 0,
+    lastSentDigest: null,
+  };
+  return {...sync, pairing: {...pairing, lastScan: null, progress}};
+}

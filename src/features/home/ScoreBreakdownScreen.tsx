@@ -26,7 +26,7 @@ import {ScoreCard} from './ScoreCard';
 const FACTOR_DISPLAYS: Record<ScoreFactor, {title: string; area: TaskArea}> = {
   breachTasks: {title: 'Open breach fixes', area: 'email'},
   unfrozenBureaus: {title: 'Bureaus not frozen', area: 'freeze'},
-  findings: {title: 'Passwords to change', area: 'password'},
+  findings: {title: 'Password problems', area: 'password'},
   brokerListings: {title: 'Data broker listings', area: 'broker'},
   weakSignIns: {title: 'Password-only accounts', area: 'mfa'},
 };

@@ -55,6 +55,19 @@ describe('receiving', () => {
     expect(store.getData().findings[FINDING_ID]).toMatchObject(FINDING);
   });
 
+  test('a finding that became unreadable is received again', async () => {
+    await devices.desktop.pushFindings([FINDING]);
+    await devices.sync();
+    devices.phone.storedEntries.set(`findings/${FINDING_ID}`, '{');
+    const runtime = await devices.phone.startRuntime();
+
+    await syncWithDesktop(runtime);
+    await devices.desktop.sync();
+    await syncWithDesktop(runtime);
+
+    expect(runtime.store.getData().findings[FINDING_ID]).toMatchObject(FINDING);
+  });
+
   test('of 5,000 findings, only a changed one is written again', async () => {
     await devices.desktop.pushFindings([...createFindings(4999), FINDING]);
     await devices.sync();

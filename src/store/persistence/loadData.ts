@@ -6,7 +6,9 @@ import {
   type AppData,
   type CollectionName,
 } from '../../domain/appData';
+import {requestFullSync} from '../../domain/findings/syncRecord';
 import type {KeyValueStorage} from '../../services/device';
+import {getChangedEntries} from './getChangedEntries';
 import {MIGRATIONS, type Migration} from './migrations';
 import {
   FORMAT_VERSION_KEY,
@@ -83,6 +85,16 @@ function readValue(data: AppData, key: string, text: string): boolean {
   }
 }
 
+/** Reports the loss, and has the catalogue and the findings sent again in case they were affected. */
+function startRecovery(data: AppData, unreadableCount: number): AppData {
+  return {
+    ...data,
+    unreadable: {count: data.unreadable.count + unreadableCount},
+    catalogue: {...data.catalogue, etag: undefined},
+    sync: requestFullSync(data.sync),
+  };
+}
+
 /** Reads, migrates and validates everything stored. An unreadable value moves to a quarantine key. */
 export async function loadData(
   storage: KeyValueStorage,
@@ -106,11 +118,9 @@ export async function loadData(
     }
   }
   if (unreadableCount > 0) {
-    data.unreadable = {count: data.unreadable.count + unreadableCount};
-    pendingEntries.unreadable = JSON.stringify(data.unreadable);
-    // A lost breach record would otherwise stay missing behind a 304.
-    data.catalogue = {...data.catalogue, etag: undefined};
-    pendingEntries.catalogue = JSON.stringify(data.catalogue);
+    const recoveringData = startRecovery(data, unreadableCount);
+    Object.assign(pendingEntries, getChangedEntries(data, recoveringData));
+    return {data: recoveringData, pendingEntries};
   }
   return {data, pendingEntries};
 }

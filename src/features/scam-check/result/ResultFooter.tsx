@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {VERDICT_QUESTION} from '../../../domain/advisor/suggestedQuestions';
 import {getScamOutcome} from '../../../domain/scam/scamOutcome';
 import type {ScamCheck} from '../../../domain/scam/scamRecords';
 import {getScamTaskRef} from '../../../domain/scam/scamTaskRules';
@@ -31,7 +32,7 @@ export function ResultFooter({check, maskedText}: Props): ReactElement {
         onPress={() =>
           navigation.navigate('AdvisorChat', {
             tab: 'Scam',
-            question: 'What should I do about this message?',
+            question: VERDICT_QUESTION,
             pasted: maskedText ?? check.excerpt,
           })
         }

@@ -4,6 +4,10 @@ import {
 } from '../../src/scam/engine/classifier/extract-features.js';
 import type {WordingModel} from '../../src/scam/engine/classifier/score-wording.js';
 import {parseMessage} from '../../src/scam/engine/message/parse-message.js';
+import {
+  fitLogisticRegression,
+  type Parameter,
+} from '../fit-logistic-regression.js';
 import {AUTHORED_SOURCE_PREFIX, type Example, groupBy} from './datasets.js';
 
 const ITERATION_COUNT = 120;
@@ -18,12 +22,6 @@ const AUTHORED_WEIGHT = 2;
 
 export interface TrainingRow extends Example {
   features: string[];
-}
-
-interface Parameter {
-  value: number;
-  gradient: number;
-  velocity: number;
 }
 
 /** Drops `spam`, which is neither class, and extracts features. */
@@ -86,64 +84,27 @@ function weighRows(rows: TrainingRow[]): {row: TrainingRow; weight: number}[] {
   });
 }
 
-function createParameter(): Parameter {
-  return {value: 0, gradient: 0, velocity: 0};
-}
-
-function updateParameter(
+function applyMomentum(
   parameter: Parameter,
   learningRate: number,
   penalty: number,
 ): void {
-  parameter.velocity =
-    MOMENTUM * parameter.velocity -
+  parameter.optimizerState =
+    MOMENTUM * parameter.optimizerState -
     learningRate * (parameter.gradient + penalty * parameter.value);
-  parameter.value += parameter.velocity;
-  parameter.gradient = 0;
+  parameter.value += parameter.optimizerState;
 }
 
-function roundWeight(weight: number): number {
-  return Math.round(weight * 100) / 100;
-}
-
-/** Fits logistic regression by full-batch gradient descent. Nothing is random, so equal rows give equal weights. */
 export function trainModel(rows: TrainingRow[]): WordingModel {
-  const bias = createParameter();
-  const parametersByFeature = new Map(
-    selectVocabulary(rows).map(feature => [feature, createParameter()]),
-  );
-  const samples = weighRows(rows).map(({row, weight}) => ({
+  const samples = weighRows(rows).map(({row: {label, features}, weight}) => ({
+    isPositive: label === 'scam',
     weight,
-    target: row.label === 'scam' ? 1 : 0,
-    featureValue: getFeatureValue(row.features.length),
-    parameters: row.features.flatMap(
-      feature => parametersByFeature.get(feature) ?? [],
-    ),
+    features,
+    featureValue: getFeatureValue(features.length),
   }));
-
-  for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
-    for (const {weight, target, featureValue, parameters} of samples) {
-      const logOdds =
-        bias.value +
-        featureValue * parameters.reduce((sum, {value}) => sum + value, 0);
-      const error = weight * (1 / (1 + Math.exp(-logOdds)) - target);
-      bias.gradient += error;
-      for (const parameter of parameters) {
-        parameter.gradient += error * featureValue;
-      }
-    }
-    updateParameter(bias, 1, 0);
-    for (const parameter of parametersByFeature.values()) {
-      updateParameter(parameter, LEARNING_RATE, L2_PENALTY);
-    }
-  }
-  return {
-    bias: roundWeight(bias.value),
-    weights: new Map(
-      [...parametersByFeature].map(([feature, {value}]) => [
-        feature,
-        roundWeight(value),
-      ]),
-    ),
-  };
+  return fitLogisticRegression(samples, selectVocabulary(rows), {
+    iterationCount: ITERATION_COUNT,
+    updateBias: bias => applyMomentum(bias, 1, 0),
+    updateWeight: weight => applyMomentum(weight, LEARNING_RATE, L2_PENALTY),
+  });
 }

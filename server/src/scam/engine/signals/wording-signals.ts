@@ -3,10 +3,10 @@ import type {Message} from '../message/parse-message.js';
 import type {Finding} from './finding.js';
 
 /** Enough to reach "suspicious" alone and never "scam". */
-export const MAX_WORDING_WEIGHT = 3.5;
+const MAX_WORDING_WEIGHT = 3.5;
 const MIN_WORDING_WEIGHT = -1.5;
 /** The weight of wording that the classifier finds as likely to be a scam as not. */
-const NEUTRAL_WORDING_WEIGHT = 2.2;
+const NEUTRAL_WORDING_WEIGHT = 2.05;
 /** The same for a plain notice, which gives a scammer no way to get anything back. */
 const NEUTRAL_NOTICE_WEIGHT = 1;
 const INVITES_RESPONSE =

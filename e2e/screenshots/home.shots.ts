@@ -3,7 +3,8 @@ import {
   addSampleCheck,
   startSampleTask,
 } from '../../src/__tests__/support/breachFixtures';
-import {setTaskDone} from '../../src/domain/tasks/taskTransitions';
+import {getScamTaskRef} from '../../src/domain/scam/scamTaskRules';
+import {setTaskDone, startTask} from '../../src/domain/tasks/taskTransitions';
 import {capturePhone} from '../support/capturePhone';
 import {openPhone, openTab, press} from '../support/phone';
 
@@ -60,6 +61,22 @@ test('a score at its floor', async ({page}) => {
   await capturePhone(page, 'score-breakdown-floor');
 });
 
+test('an urgent recovery task', async ({page}) => {
+  await openPhone(page, {
+    seed: (draft, now) =>
+      startTask(draft, getScamTaskRef({incidentIds: ['sharedCard']}), now),
+  });
+  await capturePhone(page, 'home-urgent');
+});
+
+test('a notification for a deleted fix', async ({page}) => {
+  await openPhone(page);
+  await page.evaluate(
+    "window.porchlight.runtime.services.notifications.press({kind: 'task', id: 'deleted'})",
+  );
+  await capturePhone(page, 'fix-missing');
+});
+
 test('storage faults', async ({page}) => {
   await openPhone(page);
   await page.evaluate(() => localStorage.setItem('data:tasks/broken', '{'));
@@ -75,6 +92,12 @@ test('storage faults', async ({page}) => {
   await page.reload();
   await page.getByText('Please update Porchlight').waitFor();
   await capturePhone(page, 'start-newer-format');
+  await page.addInitScript(
+    'Storage.prototype.getItem = () => { throw new Error(); }',
+  );
+  await page.reload();
+  await page.getByText("We couldn't open your results").waitFor();
+  await capturePhone(page, 'start-failed');
 });
 
 test('Settings', async ({page}) => {

@@ -81,6 +81,8 @@ test('adding a site', async ({page}) => {
 test('the site list and a site in each status', async ({page}) => {
   await routeCatalogue(page);
   await openPhone(page, {seed: seedSites});
+  await page.getByText('New breach at').waitFor();
+  await capturePhone(page, 'home-site-alert');
   await openTab(page, 'Checks');
   await capturePhone(page, 'checks-site-alert');
   await press(page, /Sites you use/);

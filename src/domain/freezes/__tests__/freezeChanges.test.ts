@@ -33,7 +33,7 @@ test('finishing the task marks the bureau frozen with the date', () => {
 
 test('reopening the task clears the freeze and its dates', () => {
   const data = createFrozenData();
-  liftFreeze(data, 'equifax', '2027-01-12', NOW);
+  liftFreeze(data, 'equifax', '2027-01-12', FREEZE_TIME);
 
   setTaskDone(data, getTaskId(TASK_REF), false, NOW);
 
@@ -71,7 +71,7 @@ test('a lift counts as unfrozen through its last day', () => {
 
 test('ending a lift keeps the original frozenAt', () => {
   const data = createFrozenData();
-  liftFreeze(data, 'equifax', '2027-01-12', NOW);
+  liftFreeze(data, 'equifax', '2027-01-12', FREEZE_TIME);
 
   markFrozen(data, 'equifax', NOW);
 
@@ -110,5 +110,15 @@ test('an edit is later than every received timestamp when the clock is behind', 
 
   expect(Date.parse(data.freezes.equifax!.updatedAt)).toBeGreaterThan(
     Date.parse('2027-06-01T00:00:00.000Z'),
+  );
+});
+
+test('a second edit at the same clock time gets a later updatedAt', () => {
+  const data = createFrozenData();
+
+  markNotFrozen(data, 'equifax', FREEZE_TIME);
+
+  expect(Date.parse(data.freezes.equifax.updatedAt)).toBe(
+    FREEZE_TIME.getTime() + 1,
   );
 });

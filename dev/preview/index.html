@@ -35,6 +35,11 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* A field draws its own focus border. */
+      input[dir],
+      textarea {
+        outline: none;
+      }
     </style>
   </head>
   <body>

@@ -26,7 +26,7 @@ export function BreachCard({
     <ExpandableBreachCard
       breach={breach}
       taskRef={getEmailTaskRef(email, breach.id)}
-      detail={formatLeakSummary(breach)}
+      summary={formatLeakSummary(breach)}
       warningLabel={priority === 'routine' ? undefined : 'Urgent'}
       leading={
         <LetterAvatar name={breach.title} tone={SEVERITY_TONES[severity]} />

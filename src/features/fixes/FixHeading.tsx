@@ -5,6 +5,7 @@ import type {FixTask} from '../../domain/records';
 import {AREAS} from '../../shared/areas';
 import {AppText} from '../../shared/components/AppText';
 import {Pill} from '../../shared/components/Pill';
+import {roundMinutes} from '../../shared/formatting/counts';
 
 export function FixHeading({task}: {task: FixTask}): ReactElement {
   const {singularName, tone} = AREAS[task.area];
@@ -18,7 +19,11 @@ export function FixHeading({task}: {task: FixTask}): ReactElement {
             task.priority === 'urgent' && !isDone ? 'Urgent' : singularName
           }
         />
-        <Pill tone="muted" icon={Clock} label={`${task.minutes} min`} />
+        <Pill
+          tone="muted"
+          icon={Clock}
+          label={`${roundMinutes(task.minutes)} min`}
+        />
       </View>
       <AppText variant="title" role="heading">
         {task.title}

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {AppText} from '../../shared/components/AppText';
+import {Button} from '../../shared/components/Button';
 import {Card} from '../../shared/components/Card';
 import {DueRecheckCard} from '../../shared/components/DueRecheckCard';
 import {Entrance} from '../../shared/components/Entrance';
@@ -11,6 +12,7 @@ import {Screen} from '../../shared/components/Screen';
 import {SpringPressable} from '../../shared/components/SpringPressable';
 import {useAppData} from '../../shared/hooks/useAppData';
 import {useAppNavigation} from '../../shared/hooks/useAppNavigation';
+import {useOpenFix} from '../../shared/hooks/useOpenFix';
 import {useRefreshControl} from '../../shared/hooks/useRefreshControl';
 import {selectOpenItems, selectStanding} from '../../store/selectors';
 import {AlertCards} from './AlertCards';
@@ -22,6 +24,7 @@ import {ScoreCard} from './ScoreCard';
 
 export function HomeScreen(): ReactElement {
   const navigation = useAppNavigation();
+  const openFix = useOpenFix();
   const refreshControl = useRefreshControl();
   const standing = useAppData(selectStanding);
   const nextItem = useAppData((data, now) => selectOpenItems(data, now)[0]);
@@ -44,6 +47,11 @@ export function HomeScreen(): ReactElement {
       {isUrgent && nextItem && (
         <Card tone="danger">
           <FixItemRow item={nextItem} />
+          <Button
+            label="See what to do now"
+            className="mx-4 mb-4"
+            onPress={() => openFix(nextItem)}
+          />
         </Card>
       )}
       <Entrance>
@@ -69,7 +77,7 @@ export function HomeScreen(): ReactElement {
           </Section>
         </Entrance>
       )}
-      {!hasEmailCheck && (
+      {!hasEmailCheck && !isUrgent && (
         <Entrance index={1}>
           <FirstCheckCard />
         </Entrance>

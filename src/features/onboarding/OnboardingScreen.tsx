@@ -1,6 +1,6 @@
 import {clsx} from 'clsx';
 import {useState, type ReactElement} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../shared/components/AppText';
 import {Button} from '../../shared/components/Button';
 import {Entrance} from '../../shared/components/Entrance';
@@ -11,6 +11,9 @@ import {useAsyncAction} from '../../shared/hooks/useAsyncAction';
 import {useRuntime} from '../../shared/hooks/useRuntime';
 import {enableNotifications} from '../../store/actions/notificationActions';
 import {INTRODUCTION_CARDS, PERMISSION_CARD} from './onboardingCards';
+
+/** Below this height, a full-size illustration would push the text under the footer. */
+const SHORT_SCREEN_HEIGHT = 720;
 
 function PageDots({cardIndex}: {cardIndex: number}): ReactElement {
   return (
@@ -34,6 +37,8 @@ function PageDots({cardIndex}: {cardIndex: number}): ReactElement {
 
 export function OnboardingScreen(): ReactElement {
   const runtime = useRuntime();
+  const illustrationSize =
+    useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? 140 : 240;
   const [cardIndex, setCardIndex] = useState(0);
   const card = INTRODUCTION_CARDS[cardIndex] ?? PERMISSION_CARD;
   const isPermissionCard = card === PERMISSION_CARD;
@@ -89,7 +94,7 @@ export function OnboardingScreen(): ReactElement {
             <Illustration
               icon={card.icon}
               accentIcons={card.accentIcons}
-              size={240}
+              size={illustrationSize}
             />
             <AppText
               variant="title"

@@ -27,6 +27,8 @@ type Props = {
   taskRef: TaskRef;
   /** Follows the breach's month in the subtitle. */
   detail?: string;
+  /** A second subtitle line, while the card is collapsed. */
+  summary?: string;
   /** A pill that shows until the breach is fixed. */
   warningLabel?: string;
   leading?: ReactNode;
@@ -38,6 +40,7 @@ export function ExpandableBreachCard({
   breach,
   taskRef,
   detail,
+  summary,
   warningLabel,
   leading,
   isInitiallyExpanded,
@@ -48,6 +51,7 @@ export function ExpandableBreachCard({
     data => findTask(data, taskRef)?.state ?? 'open',
   );
   const month = formatMonth(breach.breachDate);
+  const dateLine = detail ? `${month} · ${detail}` : month;
   const warningPill = warningLabel && (
     <Pill tone="danger" label={warningLabel} />
   );
@@ -57,7 +61,7 @@ export function ExpandableBreachCard({
         aria-expanded={isExpanded}
         leading={leading}
         title={breach.title}
-        subtitle={detail ? `${month} · ${detail}` : month}
+        subtitle={summary && !isExpanded ? `${dateLine}\n${summary}` : dateLine}
         badge={
           taskState === 'done' ? (
             <Pill tone="success" icon={Check} label="Fixed" />

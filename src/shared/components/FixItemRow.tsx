@@ -7,7 +7,7 @@ import {findTask} from '../../domain/tasks/taskRecord';
 import {getTaskContent} from '../../domain/tasks/taskTransitions';
 import {selectPenalty} from '../../store/selectors';
 import {AREAS} from '../areas';
-import {formatCount} from '../formatting/counts';
+import {formatCount, roundMinutes} from '../formatting/counts';
 import {useAppData} from '../hooks/useAppData';
 import {useAppNavigation} from '../hooks/useAppNavigation';
 import {useOpenFix} from '../hooks/useOpenFix';
@@ -30,7 +30,7 @@ function getRowDisplay(data: AppData, item: FixItem, now: Date): RowDisplay {
     !item.isDone &&
     data.freezes[item.refId]?.state === 'lifted';
   const doneStepCount = task?.steps.filter(step => step.done).length ?? 0;
-  let status = `About ${formatCount(content?.minutes ?? 0, 'minute')}`;
+  let status = `About ${formatCount(roundMinutes(content?.minutes ?? 0), 'minute')}`;
   if (item.isDone) {
     status = AREAS[item.area].singularName;
   } else if (isLiftedFreeze) {
@@ -40,7 +40,7 @@ function getRowDisplay(data: AppData, item: FixItem, now: Date): RowDisplay {
   }
   return {
     title: content?.title ?? AREAS[item.area].singularName,
-    subtitle: content?.subject ? `${status} · ${content.subject}` : status,
+    subtitle: content?.subject ? `${status}\n${content.subject}` : status,
     gain: getItemGain(item, selectPenalty(data, now)),
     isLiftedFreeze,
   };

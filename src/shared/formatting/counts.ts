@@ -20,3 +20,8 @@ export function formatFixProgress(
 ): string {
   return `${formatNumber(doneCount)} of ${formatCount(doneCount + openCount, 'fix', 'fixes')} done`;
 }
+
+/** An estimate above 10 minutes is rounded to a multiple of 5. */
+export function roundMinutes(minutes: number): number {
+  return minutes > 10 ? Math.round(minutes / 5) * 5 : minutes;
+}

@@ -1,26 +1,8 @@
+import type {components} from '../../../core/api.generated';
 import type {GuideStep} from '../guideStep';
 import {REPORTING_CHANNELS} from './reportingChannels';
 
-/** The categories that `POST /scam` returns. */
-export const SCAM_CATEGORIES = [
-  'parcel',
-  'toll',
-  'bank_alert',
-  'account_suspension',
-  'tax_benefits',
-  'prize_survey',
-  'job_task',
-  'wrong_number_romance',
-  'family_emergency',
-  'investment',
-  'invoice_callback',
-  'tech_support',
-  'sextortion',
-  'advance_fee',
-  'other',
-  'none',
-] as const;
-export type ScamCategory = (typeof SCAM_CATEGORIES)[number];
+type ScamCategory = components['schemas']['ScamResponse']['category'];
 
 export type ScamGuide = {
   name: string;
@@ -251,6 +233,8 @@ export const SCAM_GUIDES: Record<ScamCategory, ScamGuide> = {
     reportSteps: [],
   },
 };
+
+export const SCAM_CATEGORIES = Object.keys(SCAM_GUIDES) as ScamCategory[];
 
 /** A newer server may return a `category` that this version lacks; it gets the `other` guide. */
 export function getScamGuide(category: string): ScamGuide {
